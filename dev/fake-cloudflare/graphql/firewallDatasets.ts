@@ -1,0 +1,3 @@
+import type { ZoneDatasets } from './dataset';
+
+export const FIREWALL_DATASETS: ZoneDatasets = {};

@@ -1,0 +1,3 @@
+import type { AccountDatasets } from './dataset';
+
+export const STORAGE_DATASETS: AccountDatasets = {};

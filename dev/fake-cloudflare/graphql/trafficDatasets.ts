@@ -1,0 +1,3 @@
+import type { ZoneDatasets } from './dataset';
+
+export const TRAFFIC_DATASETS: ZoneDatasets = {};

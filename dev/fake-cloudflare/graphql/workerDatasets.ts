@@ -1,0 +1,3 @@
+import type { AccountDatasets } from './dataset';
+
+export const WORKER_DATASETS: AccountDatasets = {};

@@ -1,0 +1,71 @@
+import { Router } from 'express';
+import { authenticateRequest, authorizeZone, hasScope } from '../access';
+import { getPage, getQueryText, sendResult } from '../envelope';
+import { FIXTURE_TIME } from '../fixtures/records';
+import type { FakeState, FakeZone } from '../state';
+
+const PLAN_NAMES = {
+  free: 'Free Website',
+  pro: 'Pro Website',
+  business: 'Business Website',
+  enterprise: 'Enterprise Website',
+};
+
+function toWireZone(zone: FakeZone): object {
+  return {
+    id: zone.id,
+    name: zone.name,
+    status: zone.status,
+    paused: zone.paused,
+    type: 'full',
+    account: zone.account,
+    owner: { type: 'organization' },
+    plan: { name: PLAN_NAMES[zone.plan], legacy_id: zone.plan },
+    name_servers: ['ada.ns.cloudflare.com', 'kurt.ns.cloudflare.com'],
+    original_name_servers: ['ns1.registrar.example', 'ns2.registrar.example'],
+    original_registrar: null,
+    original_dnshost: null,
+    development_mode: 0,
+    meta: { phishing_detected: false },
+    created_on: FIXTURE_TIME,
+    modified_on: FIXTURE_TIME,
+    activated_on: zone.status === 'pending' ? null : FIXTURE_TIME,
+  };
+}
+
+export function createZoneRouter(state: FakeState): Router {
+  const router = Router();
+
+  router.get('/zones', (request, response) => {
+    const credential = authenticateRequest(state, request);
+    const accountId = getQueryText(request, 'account.id');
+    const name = getQueryText(request, 'name');
+    const zones = state.zones
+      .filter(
+        zone =>
+          hasScope(credential, 'zone.read') &&
+          credential.accountIds.includes(zone.account.id),
+      )
+      .filter(
+        zone =>
+          (!accountId || zone.account.id === accountId) &&
+          (!name || zone.name === name),
+      )
+      .sort((left, right) => (left.name < right.name ? -1 : 1));
+    const { pageItems, pageInfo } = getPage(request, zones, {
+      minimum: 5,
+      maximum: 50,
+      default: 20,
+    });
+    sendResult(response, pageItems.map(toWireZone), pageInfo);
+  });
+
+  router.get('/zones/:zoneId', (request, response) => {
+    sendResult(
+      response,
+      toWireZone(authorizeZone(state, request, 'zone.read')),
+    );
+  });
+
+  return router;
+}
