@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import type { CloudflareClient, RestRequest, RestResponse } from './client';
+import { CloudflareError } from './errors';
+
+const MAX_LIST_ATTEMPTS = 3;
+
+export type PageFetcher<Item> = (page: number) => Promise<RestResponse<Item[]>>;
+
+async function fetchPages<Item>(
+  fetchPage: PageFetcher<Item>,
+  pageSize: number,
+): Promise<RestResponse<Item[]>[]> {
+  const firstPage = await fetchPage(1);
+  const pageCount = firstPage.resultInfo.total_pages;
+  if (typeof pageCount === 'number') {
+    const laterPages = Array.from({ length: pageCount - 1 }, (_, index) =>
+      fetchPage(index + 2),
+    );
+    return [firstPage, ...(await Promise.all(laterPages))];
+  }
+
+  const pages = [firstPage];
+  while ((pages.at(-1)?.result.length ?? 0) >= pageSize)
+    pages.push(await fetchPage(pages.length + 1));
+  return pages;
+}
+
+/**
+ * Fetches the first page, then the others in parallel. An item added or removed meanwhile shifts
+ * the pages and can hide another item, so a list whose pages disagree is fetched again.
+ */
+export async function collectPages<Item extends { id: string }>(
+  fetchPage: PageFetcher<Item>,
+  pageSize: number,
+): Promise<Item[]> {
+  for (let attempt = 1; attempt <= MAX_LIST_ATTEMPTS; attempt += 1) {
+    const pages = await fetchPages(fetchPage, pageSize);
+    const items = pages.flatMap(page => page.result);
+    const hasOneTotal =
+      new Set(pages.map(page => page.resultInfo.total_count)).size === 1;
+    if (
+      pages.length === 1 ||
+      (hasOneTotal && new Set(items.map(item => item.id)).size === items.length)
+    )
+      return items;
+  }
+  throw new CloudflareError('server', {
+    message: 'This list kept changing while it loaded. Try again.',
+  });
+}
+
+type ListRequest<Item> = Omit<RestRequest<Item>, 'schema'> & {
+  itemSchema: z.ZodType<Item>;
+  pageSize: number;
+};
+
+/** Lists an endpoint that takes `page` and `per_page` and returns an array. */
+export function listAllPages<Item extends { id: string }>(
+  client: CloudflareClient,
+  { itemSchema, pageSize, query, ...request }: ListRequest<Item>,
+): Promise<Item[]> {
+  const schema = z.array(itemSchema);
+  return collectPages(
+    page =>
+      client.sendRequest({
+        ...request,
+        schema,
+        query: { ...query, page, per_page: pageSize },
+      }),
+    pageSize,
+  );
+}
