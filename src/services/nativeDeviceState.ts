@@ -1,0 +1,42 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as ScreenCapture from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
+import type { Services } from './types';
+
+// NetInfo's reachability probe polls a third-party address; the app contacts only Cloudflare and its own server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const nativeNetwork: Services['network'] = {
+  subscribe: listener =>
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+};
+
+export const nativeAppState: Services['appState'] = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', status =>
+      listener(
+        status === 'active' || status === 'background' ? status : 'inactive',
+      ),
+    );
+    return () => subscription.remove();
+  },
+};
+
+export const nativeClock: Services['clock'] = {
+  getWallTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};
+
+export const nativeAppSwitcher: Services['appSwitcher'] = {
+  setContentHidden(isHidden) {
+    if (Platform.OS === 'ios') {
+      return isHidden
+        ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
+        : ScreenCapture.disableAppSwitcherProtectionAsync();
+    }
+    // Android takes its snapshot before JavaScript learns of the change, so only FLAG_SECURE hides it.
+    return isHidden
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync();
+  },
+};
