@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+import { useStores } from './useRuntime';
+
+/** `covered` hides the content while the app is not in front; `locked` also requires authentication. */
+export function useLockStatus(): 'open' | 'covered' | 'locked' {
+  const stores = useStores();
+  const isEnabled = useStore(stores.settings, state => state.biometricLock);
+  return useStore(stores.lock, ({ isAuthenticated, appStatus }) => {
+    if (!isEnabled) return 'open';
+    if (!isAuthenticated) return 'locked';
+    return appStatus === 'background' ? 'covered' : 'open';
+  });
+}
