@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { getScreenOptions } from '@/navigation/screenOptions';
+import { AppProviders } from '@/screens/shell/AppProviders';
+
+// Back from a deep link leads to the tabs.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />
+    </AppProviders>
+  );
+}
