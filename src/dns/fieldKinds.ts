@@ -10,6 +10,8 @@ import { decodeTxt } from './txt';
 import type { FieldValue } from './types';
 
 const MAX_TXT_LENGTH = 2048;
+const PARAMETER =
+  /([a-z0-9-]+)(?:=(?:"((?:[^"\\]|\\.)*)"|([^\s"]*)))?(?:\s+|$)/giy;
 
 function parseInteger(text: string, maximum: number): ParseResult<number> {
   return /^\d+$/.test(text) && Number(text) <= maximum
@@ -57,6 +59,30 @@ function removeWhitespace(text: string): string {
   return text.replace(/\s/g, '');
 }
 
+function parseParameters(text: string): ParseResult<string> {
+  const parameters = text.replace(/[“”„]/g, '"');
+  return parameters.replace(PARAMETER, '') === ''
+    ? acceptValue(parameters)
+    : rejectValue(
+        'Enter key="value" pairs with spaces between, such as alpn="h3,h2".',
+      );
+}
+
+/** Spells every parameter as `key="value"`, with single spaces between them. */
+function normalizeParameters(text: string): string {
+  return text
+    .replace(
+      PARAMETER,
+      (_match, key: string, quotedValue?: string, bareValue?: string) => {
+        const value = quotedValue ?? bareValue;
+        return value
+          ? `${key.toLowerCase()}="${value}" `
+          : `${key.toLowerCase()} `;
+      },
+    )
+    .trim();
+}
+
 const FIELD_PARSERS = {
   ipv4: text =>
     isIpv4Address(text)
@@ -76,8 +102,14 @@ const FIELD_PARSERS = {
     parsePattern(text, /^[a-z0-9]+$/i, 'Enter one word of letters and digits.'),
   /** Text that is one quoted string in a zone file. It may be empty. */
   quoted: text => acceptValue(removeQuotes(text)),
+  uri: text =>
+    parsePattern(
+      removeQuotes(text),
+      /^\S+$/,
+      'Enter an address, such as https://example.net/.',
+    ),
   /** The `key=value` list of HTTPS and SVCB records. It may be empty. */
-  parameters: acceptValue,
+  parameters: parseParameters,
   hex: text =>
     parsePattern(
       removeWhitespace(text),
@@ -94,6 +126,10 @@ const FIELD_PARSERS = {
 
 export type FieldKind = keyof typeof FIELD_PARSERS;
 
+export function isHostnameKind(kind: FieldKind): boolean {
+  return kind === 'hostname' || kind === 'target';
+}
+
 /** Returns the one spelling under which equal values of `kind` compare equal. */
 export function normalizeFieldValue(
   kind: FieldKind,
@@ -108,7 +144,11 @@ export function normalizeFieldValue(
       return value === '.' ? value : value.toLowerCase().replace(/\.$/, '');
     case 'keyword':
     case 'hex':
-      return value.toLowerCase();
+      return removeWhitespace(value).toLowerCase();
+    case 'parameters':
+      return normalizeParameters(value);
+    case 'base64':
+      return removeWhitespace(value);
     default:
       return value;
   }

@@ -1,5 +1,6 @@
 import { formatDuration } from '@/lib/formatTime';
-import { normalizeFieldValue } from './fieldKinds';
+import { isHostnameKind, normalizeFieldValue } from './fieldKinds';
+import { formatLocation } from './location';
 import { getRecordFields, type RecordField } from './recordTypes';
 import { quoteText } from './txt';
 import { AUTO_TTL, type DnsRecordInput, type FieldValue } from './types';
@@ -22,17 +23,33 @@ export function getFieldValue(
   return record.data?.[getDataKey(field)] ?? '';
 }
 
+export function formatFieldValue(
+  record: RecordValue,
+  field: RecordField,
+): string {
+  const text = String(
+    normalizeFieldValue(field.kind, getFieldValue(record, field)),
+  );
+  return field.kind === 'quoted' || field.kind === 'uri'
+    ? quoteText(text)
+    : text;
+}
+
+/** Returns the normalized hostname that `record` points to, if its type has one. It is `.` for "no service". */
+export function getTargetName(record: RecordValue): string | undefined {
+  const field = getRecordFields(record.type).find(({ kind }) =>
+    isHostnameKind(kind),
+  );
+  return field && formatFieldValue(record, field);
+}
+
 /** Returns the whole normalized value on one line, such as `10 mx1.example.net`. */
 export function formatRecordValue(record: RecordValue): string {
+  if (record.type === 'LOC' && record.data) return formatLocation(record.data);
   const fields = getRecordFields(record.type);
   if (fields.length === 0) return record.content;
   return fields
-    .map(field => {
-      const text = String(
-        normalizeFieldValue(field.kind, getFieldValue(record, field)),
-      );
-      return field.kind === 'quoted' ? quoteText(text) : text;
-    })
+    .map(field => formatFieldValue(record, field))
     .filter(text => text !== '')
     .join(' ');
 }

@@ -5,6 +5,11 @@ const ESCAPE_SEQUENCE = /((?:\\\d{3})+)|\\([^])/g;
 
 const textEncoder = new TextEncoder();
 
+/** Returns the length of `text` in UTF-8. */
+export function countBytes(text: string): number {
+  return textEncoder.encode(text).length;
+}
+
 /** Resolves the `\X` and `\DDD` (decimal UTF-8 byte) escapes of RFC 1035. */
 export function unescapeText(text: string): string {
   return text.replace(
@@ -44,8 +49,7 @@ export function encodeTxt(text: string): string {
   let currentString = '';
   let byteCount = 0;
   for (const character of text) {
-    const characterBytes =
-      character < '\u0080' ? 1 : textEncoder.encode(character).length;
+    const characterBytes = character < '\u0080' ? 1 : countBytes(character);
     if (byteCount + characterBytes > MAX_STRING_BYTES) {
       strings.push(currentString);
       currentString = '';

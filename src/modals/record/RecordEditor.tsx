@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ChipGroup } from '@/components/ChipGroup';
 import { FieldError } from '@/components/FieldError';
 import { FormField } from '@/components/FormField';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +13,6 @@ import { ModalScreen } from '@/components/ModalScreen';
 import { Section } from '@/components/Section';
 import { formatRecordName } from '@/dns/names';
 import { convertFormValues } from '@/dns/recordForm';
-import { EDITABLE_TYPES } from '@/dns/recordTypes';
 import type { DnsRecord } from '@/dns/types';
 import { useZoneReference } from '@/hooks/useDnsRecords';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -23,6 +21,7 @@ import { ChangePreview } from './ChangePreview';
 import { ConflictReview } from './ConflictReview';
 import { RecordFields } from './RecordFields';
 import { RecordOptions } from './RecordOptions';
+import { TypeChooser } from './TypeChooser';
 import { useRecordEditor } from './useRecordEditor';
 
 type Props = { zone: Zone; record?: DnsRecord };
@@ -131,12 +130,7 @@ export function RecordEditor({ zone, record }: Props): ReactNode {
 
   return (
     <ModalScreen title={title} subtitle={zone.displayName} footer={footer}>
-      <ChipGroup
-        label="Record type"
-        options={EDITABLE_TYPES.map(value => ({ value, label: value }))}
-        value={type}
-        onChange={changeType}
-      />
+      <TypeChooser type={type} onChange={changeType} />
       <RecordFields control={form.control} zone={zone} />
       <RecordOptions control={form.control} />
       <FormField

@@ -1,0 +1,36 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { ChipGroup } from '@/components/ChipGroup';
+import { COMMON_TYPES, getRecordType, OTHER_TYPES } from '@/dns/recordTypes';
+import { useMenu } from '@/hooks/useSheets';
+
+type Props = { type: string; onChange: (type: string) => void };
+
+export function TypeChooser({ type, onChange }: Props): ReactNode {
+  const openMenu = useMenu();
+  const chipTypes = COMMON_TYPES.includes(type)
+    ? COMMON_TYPES
+    : [...COMMON_TYPES, type];
+
+  function openTypePicker(): void {
+    openMenu({
+      title: 'More record types',
+      items: OTHER_TYPES.map(otherType => ({
+        label: otherType,
+        description: getRecordType(otherType)?.title,
+        isSelected: otherType === type,
+        onPress: () => onChange(otherType),
+      })),
+    });
+  }
+
+  return (
+    <ChipGroup
+      label="Record type"
+      options={chipTypes.map(value => ({ value, label: value }))}
+      value={type}
+      onChange={onChange}
+      action={{ label: 'More', icon: ChevronDown, onPress: openTypePicker }}
+    />
+  );
+}
