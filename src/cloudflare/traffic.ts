@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { groupBy } from '@/lib/collections';
-import { sumValues } from '@/lib/statistics';
 import {
   getFirstBucketStart,
   INTERVAL_MS,
@@ -160,8 +160,8 @@ function fillMissingPoints(
 function mergeCountryStats(stats: CountryStat[]): CountryStat[] {
   return [...groupBy(stats, stat => stat.country)].map(([country, group]) => ({
     country,
-    requests: sumValues(group.map(stat => stat.requests)),
-    bytes: sumValues(group.map(stat => stat.bytes)),
+    requests: sumBy(group, stat => stat.requests),
+    bytes: sumBy(group, stat => stat.bytes),
   }));
 }
 
@@ -173,12 +173,12 @@ export function mergeStatusCounts(counts: StatusCount[]): StatusCount[] {
 }
 
 export function sumRequests(items: { requests: number }[]): number {
-  return sumValues(items.map(item => item.requests));
+  return sumBy(items, item => item.requests);
 }
 
 export function sumTraffic(points: TrafficCounters[]): TrafficCounters {
   const sumCounter = (name: keyof TrafficCounters): number =>
-    sumValues(points.map(point => point[name]));
+    sumBy(points, point => point[name]);
   return {
     requests: sumCounter('requests'),
     cachedRequests: sumCounter('cachedRequests'),

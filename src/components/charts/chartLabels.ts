@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { sum } from 'es-toolkit/math/sum';
 import { formatClockTime, formatDate } from '@/lib/formatTime';
-import { sumValues } from '@/lib/statistics';
 import { INTERVAL_MS, type Interval } from '@/lib/timeBuckets';
 import { UNIT_FORMATS, type ChartData } from './chartData';
 
@@ -59,7 +59,7 @@ export function formatChartValue(
 ): string {
   const { formatTotal, formatPoint } = UNIT_FORMATS[unit];
   return index === undefined
-    ? formatTotal(sumValues(values))
+    ? formatTotal(sum(values))
     : formatPoint(values[index] ?? 0);
 }
 
