@@ -8,7 +8,6 @@ import {
   View,
   type LayoutRectangle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useColors, type ColorName } from '@/theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,7 +37,6 @@ export function ChipGroup<Value extends string>({
   action,
 }: Props<Value>): ReactNode {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -54,9 +52,9 @@ export function ChipGroup<Value extends string>({
     const maxOffset = Math.max(x - SCROLL_MARGIN, 0);
     scrollView.current?.scrollTo({
       x: Math.min(Math.max(scrollOffset.current, minOffset), maxOffset),
-      animated: !isMotionReduced,
+      animated: false,
     });
-  }, [selectedLayout, viewportWidth, isMotionReduced]);
+  }, [selectedLayout, viewportWidth]);
 
   return (
     <View className="-mx-4 -my-[5px] flex-row">

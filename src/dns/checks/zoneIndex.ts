@@ -1,0 +1,103 @@
+import { groupBy } from '@/lib/collections';
+import { getTargetName } from '../recordValues';
+import { getSpfHostname, isSpfRecord, parseSpfTerms } from '../spf';
+import type { DnsRecord } from '../types';
+import type { ZoneRecords } from './types';
+
+const REFERRING_TYPES = ['CNAME', 'MX', 'SRV', 'NS'];
+const REFERRING_SPF_TERMS = ['include', 'redirect'];
+
+/** The checked zone, with lookups that also cover the related zones. */
+export type ZoneIndex = ZoneRecords & {
+  recordsByName: Map<string, DnsRecord[]>;
+  isApex: (name: string) => boolean;
+  /** Returns undefined when the answer is unknown: no indexed zone holds `name`, or a wildcard or delegation may answer. */
+  findRecords: (name: string) => DnsRecord[] | undefined;
+};
+
+/** Returns `name` and all its ancestors, longest first. */
+function getNameChain(name: string): string[] {
+  return name
+    .split('.')
+    .map((_label, index, labels) => labels.slice(index).join('.'));
+}
+
+/** Returns the most specific zone that contains `name`. */
+export function findEnclosingZone<Zone>(
+  name: string,
+  zonesByName: Map<string, Zone>,
+): Zone | undefined {
+  const zoneName = getNameChain(name).find(candidate =>
+    zonesByName.has(candidate),
+  );
+  return zoneName === undefined ? undefined : zonesByName.get(zoneName);
+}
+
+/** Returns the hostnames that must exist for `record` to work. */
+export function getRequiredNames(record: DnsRecord): string[] {
+  if (isSpfRecord(record)) {
+    return parseSpfTerms(record.content)
+      .filter(term => REFERRING_SPF_TERMS.includes(term.name))
+      .flatMap(term => getSpfHostname(term) ?? []);
+  }
+  const targetName = REFERRING_TYPES.includes(record.type)
+    ? getTargetName(record)
+    : undefined;
+  return targetName === undefined || targetName === '.' ? [] : [targetName];
+}
+
+export function hasType(
+  records: DnsRecord[] | undefined,
+  ...types: string[]
+): boolean {
+  return records?.some(record => types.includes(record.type)) ?? false;
+}
+
+function indexNames({ name, records }: ZoneRecords): {
+  recordsByName: Map<string, DnsRecord[]>;
+  delegatedNames: Set<string>;
+} {
+  const delegations = records.filter(
+    record => record.type === 'NS' && record.name !== name,
+  );
+  return {
+    recordsByName: groupBy(records, record => record.name),
+    delegatedNames: new Set(delegations.map(record => record.name)),
+  };
+}
+
+export function createZoneIndex(
+  zone: ZoneRecords,
+  relatedZones: ZoneRecords[],
+): ZoneIndex {
+  const ownNames = indexNames(zone);
+  const namesByZone = new Map(
+    relatedZones.map(relatedZone => [
+      relatedZone.name,
+      indexNames(relatedZone),
+    ]),
+  );
+  namesByZone.set(zone.name, ownNames);
+
+  function findRecords(name: string): DnsRecord[] | undefined {
+    const names = findEnclosingZone(name, namesByZone);
+    if (!names) return undefined;
+    const chain = getNameChain(name);
+    if (chain.some(ancestor => names.delegatedNames.has(ancestor)))
+      return undefined;
+
+    const records = names.recordsByName.get(name);
+    if (records) return records;
+    const hasWildcard = chain
+      .slice(1)
+      .some(ancestor => names.recordsByName.has(`*.${ancestor}`));
+    return hasWildcard ? undefined : [];
+  }
+
+  return {
+    ...zone,
+    recordsByName: ownNames.recordsByName,
+    isApex: name => namesByZone.has(name),
+    findRecords,
+  };
+}

@@ -1,0 +1,61 @@
+import {
+  useQueries,
+  type QueryFunctionContext,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { listDnsRecords } from '@/cloudflare/dnsRecords';
+import type { Zone } from '@/cloudflare/zones';
+import { checkZone, findTargetZones } from '@/dns/checks/checkZone';
+import type { DnsFinding } from '@/dns/checks/types';
+import type { DnsRecord } from '@/dns/types';
+import { getDnsRecordsKey } from '@/query/queryKeys';
+import { useDnsRecords } from './useDnsRecords';
+import { useSession } from './useSession';
+import { useLockedZoneIds, useZones } from './useZones';
+
+// Each related zone costs one request, and Overview opens often.
+const MAX_RELATED_ZONES = 10;
+const RELATED_ZONE_STALE_TIME_MS = 10 * 60_000;
+
+function selectRecordLists(
+  queries: UseQueryResult<DnsRecord[]>[],
+): (DnsRecord[] | undefined)[] {
+  return queries.map(query => query.data);
+}
+
+/**
+ * Checks the zone's records, reading only those other zones of the credential that they point into.
+ * The result is empty until `useDnsRecords` has data; that query holds the loading and error states.
+ */
+export function useDnsFindings(zone: Zone): DnsFinding[] {
+  const { credential, client } = useSession();
+  const { data: records } = useDnsRecords(zone.id);
+  const { data: zones } = useZones();
+  const lockedZoneIds = useLockedZoneIds();
+
+  const targetZones = useMemo(
+    () => findTargetZones(records ?? [], zones ?? []),
+    [records, zones],
+  );
+  const relatedZones = targetZones
+    .filter(({ id }) => id !== zone.id && !lockedZoneIds.has(id))
+    // Other nameservers answer for a pending or moved zone, so its records prove nothing.
+    .filter(({ status }) => status === 'active' || status === 'paused')
+    .slice(0, MAX_RELATED_ZONES);
+  const recordLists = useQueries({
+    queries: relatedZones.map(({ id }) => ({
+      queryKey: getDnsRecordsKey(credential.id, id),
+      queryFn: ({ signal }: QueryFunctionContext) =>
+        listDnsRecords(client, id, { signal }),
+      staleTime: RELATED_ZONE_STALE_TIME_MS,
+    })),
+    combine: selectRecordLists,
+  });
+
+  const loadedZones = relatedZones.flatMap(({ name }, index) => {
+    const relatedRecords = recordLists[index];
+    return relatedRecords ? [{ name, records: relatedRecords }] : [];
+  });
+  return checkZone(records ?? [], zone.name, loadedZones);
+}

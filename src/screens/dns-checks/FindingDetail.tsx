@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Zone } from '@/cloudflare/zones';
+import { Button } from '@/components/Button';
+import { Card, CardBlock } from '@/components/Card';
+import { DiffLines } from '@/components/DiffLines';
+import { RecordTypeBadge } from '@/components/RecordTypeBadge';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import type { DnsFinding, DnsFix } from '@/dns/checks/types';
+import { getDiffLines } from '@/dns/describeChange';
+import { formatRecordName } from '@/dns/names';
+import { formatRecordValue } from '@/dns/recordValues';
+import type { DnsRecord } from '@/dns/types';
+import { useZoneReference } from '@/hooks/useDnsRecords';
+import { useDnsReview } from '@/hooks/useDnsReview';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { FindingTile } from './FindingTile';
+
+type Props = { zone: Zone; finding: DnsFinding };
+
+export function FindingDetail({ zone, finding }: Props): ReactNode {
+  const zoneReference = useZoneReference(zone);
+  const openReview = useDnsReview();
+  const isOffline = useIsOffline();
+  const { records, fix } = finding;
+
+  function openRecord(record: DnsRecord): void {
+    router.replace({
+      pathname: '/modals/record',
+      params: { zoneId: zone.id, recordId: record.id },
+    });
+  }
+
+  function reviewFix({ changes, description }: DnsFix): void {
+    openReview(
+      {
+        changes: changes.map(change => ({ ...change, zone: zoneReference })),
+        getTitle: () => `Fixed “${finding.title}”`,
+        summary: description,
+      },
+      { replacesScreen: true },
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row items-start gap-3">
+        <FindingTile finding={finding} />
+        <Text className="flex-1">{finding.explanation}</Text>
+      </View>
+      {records.length > 0 && (
+        <Section title={records.length === 1 ? 'Record' : 'Records'}>
+          <Card>
+            {records.map(record => (
+              <Row
+                key={record.id}
+                leading={<RecordTypeBadge type={record.type} />}
+                title={formatRecordName(record.name, zone.name)}
+                numberOfLines={1}
+                subtitle={
+                  <Text variant="mono" color="muted" numberOfLines={2}>
+                    {formatRecordValue(record)}
+                  </Text>
+                }
+                onPress={() => openRecord(record)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {fix && (
+        <Section title="Suggested fix">
+          <Card>
+            {fix.changes.map(change => (
+              <DiffLines
+                key={change.before?.id ?? change.kind}
+                lines={getDiffLines(change, zone.name)}
+              />
+            ))}
+            <CardBlock>
+              <Text variant="caption" color="muted">
+                {fix.description}
+              </Text>
+            </CardBlock>
+          </Card>
+          <Button
+            label="Review fix"
+            isDisabled={isOffline}
+            onPress={() => reviewFix(fix)}
+          />
+        </Section>
+      )}
+    </>
+  );
+}
