@@ -9,8 +9,8 @@ import {
 import { buildRecordValue, getFieldValue } from './recordValues';
 import { AUTO_TTL, type DnsRecordInput, type FieldValue } from './types';
 
-const MIN_TTL = 60;
-const MAX_TTL = 86_400;
+export const MIN_TTL = 60;
+export const MAX_TTL = 86_400;
 const MAX_COMMENT_LENGTH = { free: 100, paid: 500 };
 
 /** The editor's inputs, as typed. `values` follows the order of the type's fields. */
@@ -78,9 +78,13 @@ export function parseTtl(text: string): ParseResult<number> {
     : rejectValue(`Enter a number of seconds from ${MIN_TTL} to ${MAX_TTL}.`);
 }
 
+export function getMaxCommentLength(isFreePlan: boolean): number {
+  return MAX_COMMENT_LENGTH[isFreePlan ? 'free' : 'paid'];
+}
+
 function parseComment(text: string, zone: ZoneRules): ParseResult<string> {
   const comment = text.trim();
-  const maxLength = MAX_COMMENT_LENGTH[zone.isFreePlan ? 'free' : 'paid'];
+  const maxLength = getMaxCommentLength(zone.isFreePlan);
   return comment.length <= maxLength
     ? acceptValue(comment)
     : rejectValue(
