@@ -1,8 +1,19 @@
 import { Router } from 'express';
+import { z } from 'zod';
 import { authenticateRequest, authorizeZone, hasScope } from '../access';
-import { getPage, getQueryText, sendResult } from '../envelope';
+import { recordZoneWrites } from '../auditTrail';
+import {
+  ApiError,
+  getPage,
+  getQueryText,
+  parseBody,
+  sendResult,
+} from '../envelope';
 import { FIXTURE_TIME } from '../fixtures/records';
-import type { FakeState, FakeZone } from '../state';
+import { createAttachedState, type FakeState, type FakeZone } from '../state';
+import { getDevelopmentModeSeconds } from './zoneSettings';
+
+const INVALID_BODY_CODE = 1001;
 
 const PLAN_NAMES = {
   free: 'Free Website',
@@ -10,6 +21,12 @@ const PLAN_NAMES = {
   business: 'Business Website',
   enterprise: 'Enterprise Website',
 };
+
+const zonePatchSchema = z.strictObject({ paused: z.boolean() });
+
+const getActivationCheck = createAttachedState((_zone: FakeZone) => ({
+  requestedAt: 0,
+}));
 
 function toWireZone(zone: FakeZone): object {
   return {
@@ -25,7 +42,7 @@ function toWireZone(zone: FakeZone): object {
     original_name_servers: ['ns1.registrar.example', 'ns2.registrar.example'],
     original_registrar: null,
     original_dnshost: null,
-    development_mode: 0,
+    development_mode: getDevelopmentModeSeconds(zone),
     meta: { phishing_detected: false },
     created_on: FIXTURE_TIME,
     modified_on: FIXTURE_TIME,
@@ -35,6 +52,8 @@ function toWireZone(zone: FakeZone): object {
 
 export function createZoneRouter(state: FakeState): Router {
   const router = Router();
+
+  router.use('/zones/:zoneId', recordZoneWrites(state));
 
   router.get('/zones', (request, response) => {
     const credential = authenticateRequest(state, request);
@@ -65,6 +84,32 @@ export function createZoneRouter(state: FakeState): Router {
       response,
       toWireZone(authorizeZone(state, request, 'zone.read')),
     );
+  });
+
+  router.patch('/zones/:zoneId', (request, response) => {
+    const zone = authorizeZone(state, request, 'zone.write');
+    const { paused } = parseBody(
+      zonePatchSchema,
+      request.body,
+      INVALID_BODY_CODE,
+    );
+    zone.paused = paused;
+    sendResult(response, toWireZone(zone));
+  });
+
+  router.put('/zones/:zoneId/activation_check', (request, response) => {
+    const zone = authorizeZone(state, request, 'zone.write');
+    const check = getActivationCheck(zone);
+    const intervalMinutes = zone.plan === 'free' ? 60 : 5;
+    if (Date.now() - check.requestedAt < intervalMinutes * 60_000) {
+      throw new ApiError(
+        400,
+        1224,
+        `You may only perform this action once every ${intervalMinutes} minutes.`,
+      );
+    }
+    check.requestedAt = Date.now();
+    sendResult(response, { id: zone.id });
   });
 
   return router;
