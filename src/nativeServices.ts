@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { DASHBOARD_URL } from '@/cloudflare/dashboardUrls';
+import { OAUTH_RETURN_URL } from '@/navigation/deepLinks';
 import { NativeTabNavigator } from '@/navigation/NativeTabNavigator';
+import { createIosWidgetHost } from '@/services/iosWidgetHost';
 import { createNativeAuthBrowser } from '@/services/nativeAuthBrowser';
 import { nativeBilling, nativeBillingUpdates } from '@/services/nativeBilling';
 import { nativeBiometrics } from '@/services/nativeBiometrics';
@@ -16,6 +19,7 @@ import {
 import { nativeFiles } from '@/services/nativeFiles';
 import { createNativeSecrets } from '@/services/nativeSecrets';
 import type { Services } from '@/services/types';
+import { createAndroidWidgetHost } from '@/widgets/android/androidWidgetHost';
 
 const appConfig = z
   .object({
@@ -37,7 +41,7 @@ export const nativeServices: Services = {
   httpAdapter: axios.getAdapter('xhr'),
   requestTimeoutMs: 20_000,
   storage: AsyncStorage,
-  // iOS accepts an App Group as a keychain access group.
+  // iOS accepts an App Group as a keychain access group. targets/widget/Keychain.swift reads these items.
   secrets: createNativeSecrets({
     keychainService: 'zonelight',
     accessGroup: appConfig.appGroup,
@@ -47,9 +51,13 @@ export const nativeServices: Services = {
   appState: nativeAppState,
   clock: nativeClock,
   appSwitcher: nativeAppSwitcher,
-  authBrowser: createNativeAuthBrowser('zonelight://oauth/callback'),
+  authBrowser: createNativeAuthBrowser(OAUTH_RETURN_URL),
   billing: nativeBilling,
   billingUpdates: nativeBillingUpdates,
   files: nativeFiles,
+  widgetHost:
+    Platform.OS === 'ios'
+      ? createIosWidgetHost(appConfig.appGroup)
+      : createAndroidWidgetHost(),
   TabNavigator: NativeTabNavigator,
 };

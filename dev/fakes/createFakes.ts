@@ -10,6 +10,7 @@ import { FakeFiles } from './FakeFiles';
 import { FakeSecrets } from './FakeSecrets';
 import { FakeSignal } from './FakeSignal';
 import { FakeStorage } from './FakeStorage';
+import { FakeWidgetHost } from './FakeWidgetHost';
 
 /** The stand-ins of one device. They outlive a restart of the app. */
 export type Fakes = {
@@ -24,6 +25,7 @@ export type Fakes = {
   isHiddenInAppSwitcher: FakeSignal<boolean>;
   secrets: FakeSecrets;
   storage: FakeStorage;
+  widgetHost: FakeWidgetHost;
 };
 
 export function createFakes(
@@ -42,6 +44,7 @@ export function createFakes(
     isHiddenInAppSwitcher: new FakeSignal(false),
     secrets: new FakeSecrets(secretStorage, biometrics),
     storage: new FakeStorage(),
+    widgetHost: new FakeWidgetHost(),
   };
 }
 
@@ -89,6 +92,7 @@ export function createFakeServices(
     billing: fakes.billing,
     billingUpdates: fakes.billing.updates,
     files: fakes.files,
+    widgetHost: fakes.widgetHost,
     TabNavigator,
   };
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getScreenOptions } from '@/navigation/screenOptions';
 import { AppProviders } from '@/screens/shell/AppProviders';
+import { WidgetSync } from '@/widgets/WidgetSync';
 
 // Back from a deep link leads to the tabs.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +11,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />
+      <WidgetSync />
     </AppProviders>
   );
 }

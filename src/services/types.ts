@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { BillingService } from '@/billing/types';
+import type { WidgetHost } from './widgetHost';
 
 /** Registers `listener` and returns the function that removes it. */
 export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
@@ -86,5 +87,6 @@ export type Services = {
   /** Reports a transaction that arrives outside a purchase: an approval, a renewal or a refund. */
   billingUpdates: { subscribe: Subscribe<void> };
   files: Files;
+  widgetHost: WidgetHost;
   TabNavigator: ComponentType;
 };

@@ -11,6 +11,7 @@ import { createSelectionStore } from './selectionStore';
 import { createSettingsStore } from './settingsStore';
 import { createSheetStore } from './sheetStore';
 import { createToastStore } from './toastStore';
+import { createWidgetStore } from './widgetStore';
 
 export type Stores = {
   connectivity: ReturnType<typeof createConnectivityStore>;
@@ -25,6 +26,7 @@ export type Stores = {
   settings: ReturnType<typeof createSettingsStore>;
   sheets: ReturnType<typeof createSheetStore>;
   toasts: ReturnType<typeof createToastStore>;
+  widgets: ReturnType<typeof createWidgetStore>;
 };
 
 export function createStores({ storage, clock }: Services): Stores {
@@ -45,6 +47,7 @@ export function createStores({ storage, clock }: Services): Stores {
     settings: createSettingsStore(storage),
     sheets: createSheetStore(),
     toasts: createToastStore(),
+    widgets: createWidgetStore(storage),
   };
 }
 
@@ -65,6 +68,7 @@ export async function removeCredentialData(
     stores.dnsHistory.getState().removeCredentialData(credentialId),
     stores.securityLevels.getState().removeCredentialData(credentialId),
     stores.settings.getState().removeCredentialData(credentialId),
+    stores.widgets.getState().removeCredentialData(credentialId),
     // A search spans all credentials, so any entry may name this one's records.
     stores.recentSearches.getState().clearSearches(),
   ]);
