@@ -24,6 +24,7 @@ export type CachedZone = Zone &
 export type CachedZones = {
   /** Every usable zone of every usable credential, each once. */
   zones: CachedZone[];
+  credentialIds: string[];
   /** False until the persisted entries are in memory. */
   isRestored: boolean;
   lockedZoneCount: number;
@@ -86,6 +87,7 @@ export function getCachedZones(runtime: Runtime): CachedZones {
 
   return {
     zones: Array.from(candidates.values(), ({ cachedZone }) => cachedZone),
+    credentialIds: credentials.map(({ id }) => id),
     isRestored: credentials.every(({ id }) => {
       const state = runtime.queryCache.queryClient.getQueryState(
         getRestorationKey(id),

@@ -3,6 +3,7 @@ import { findAppliedChanges } from '@/dns/rebase';
 import type { Runtime } from '@/runtime';
 import type { PendingBatch } from '@/stores/dnsHistoryStore';
 import { readCurrentRecords } from './readCurrentRecords';
+import { isZoneLocked } from './zoneAccess';
 
 /** Learns the outcome of a batch whose response was lost, and records it. Resolves to whether it was applied. */
 export async function resolvePendingBatch(
@@ -35,6 +36,7 @@ export async function resolveZoneBatches(
   for (const batch of await runtime.stores.dnsHistory
     .getState()
     .loadPendingBatches(zoneId)) {
+    if (await isZoneLocked(runtime, batch.zone)) continue;
     try {
       await resolvePendingBatch(runtime, batch);
     } catch (error) {

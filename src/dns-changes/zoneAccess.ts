@@ -1,6 +1,7 @@
 import { getLockedZoneIds, isCredentialLocked } from '@/billing/freeTier';
 import type { Zone } from '@/cloudflare/zones';
 import type { ZoneReference } from '@/dns/types';
+import { UserFacingError } from '@/lib/errors';
 import { getZonesKey } from '@/query/queryKeys';
 import type { Runtime } from '@/runtime';
 import {
@@ -52,5 +53,17 @@ export async function isZoneLocked(
   return (
     !getUnlockedCredentials(runtime).some(({ id }) => id === credentialId) ||
     getListedZones(runtime, credentialId).lockedIds.has(zoneId)
+  );
+}
+
+export async function assertZoneUnlocked(
+  runtime: Runtime,
+  zone: ZoneReference,
+): Promise<void> {
+  if (!(await isZoneLocked(runtime, zone))) return;
+  throw new UserFacingError(
+    hasPro(runtime)
+      ? 'This domain’s account is locked or was removed.'
+      : 'This domain is locked in the free version.',
   );
 }

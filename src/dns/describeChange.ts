@@ -1,3 +1,5 @@
+import { toDisplayName } from '@/lib/domainNames';
+import { formatCount } from '@/lib/formatNumber';
 import {
   getChangedProperties,
   getSubjectRecord,
@@ -8,6 +10,13 @@ import { formatRecordValue, formatTtl } from './recordValues';
 import type { DnsRecordInput, RecordChange } from './types';
 
 export type DiffLine = { kind: 'removed' | 'added'; text: string };
+
+export type DiffSegment = {
+  kind: DiffLine['kind'] | 'unchanged';
+  text: string;
+};
+
+const MAX_CONTEXT_LENGTH = 48;
 
 const CHANGE_VERBS = { create: 'Added', update: 'Updated', delete: 'Deleted' };
 
@@ -58,8 +67,75 @@ export function getDiffLines(
   return [...buildLine('removed', before), ...buildLine('added', after)];
 }
 
+function countCommonWords(left: string[], right: string[]): number {
+  const index = left.findIndex((word, wordIndex) => word !== right[wordIndex]);
+  return index === -1 ? left.length : index;
+}
+
+function formatContext(words: string[]): string {
+  const text = words.join(' ');
+  if (text.length <= MAX_CONTEXT_LENGTH) return text;
+  return `${text.slice(0, MAX_CONTEXT_LENGTH / 2)}…${text.slice(-MAX_CONTEXT_LENGTH / 2)}`;
+}
+
+/** Returns `change` as one line, in which only the words that differ are marked. */
+export function getDiffSegments(
+  { before, after }: RecordChange,
+  zoneName: string,
+): DiffSegment[] {
+  const changedProperties =
+    before && after ? getChangedProperties(before, after) : [];
+
+  function getWords(record: DnsRecordInput | undefined): string[] {
+    if (!record) return [];
+    return [
+      ...(changedProperties.includes('name')
+        ? [getRelativeName(record.name, zoneName)]
+        : []),
+      ...(changedProperties.includes('type') ? [record.type] : []),
+      ...formatRecordValue(record).split(' '),
+      ...changedProperties
+        .flatMap(property => formatAttribute(record, property))
+        .flatMap(attribute => ['·', attribute]),
+    ];
+  }
+
+  const oldWords = getWords(before);
+  const newWords = getWords(after);
+  const startCount = countCommonWords(oldWords, newWords);
+  const endCount = countCommonWords(
+    oldWords.slice(startCount).reverse(),
+    newWords.slice(startCount).reverse(),
+  );
+  const getDifference = (words: string[]): string =>
+    words.slice(startCount, words.length - endCount).join(' ');
+  const segments: DiffSegment[] = [
+    { kind: 'unchanged', text: formatContext(newWords.slice(0, startCount)) },
+    { kind: 'removed', text: getDifference(oldWords) },
+    { kind: 'added', text: getDifference(newWords) },
+    {
+      kind: 'unchanged',
+      text: formatContext(newWords.slice(newWords.length - endCount)),
+    },
+  ];
+  return segments.filter(segment => segment.text !== '');
+}
+
 /** Returns a title such as `Deleted A record “www”`. */
 export function describeChange(change: RecordChange, zoneName: string): string {
   const record = change.after ?? getSubjectRecord(change);
   return `${CHANGE_VERBS[change.kind]} ${record.type} record “${formatRecordName(record.name, zoneName)}”`;
+}
+
+/** Returns `5 records in 3 domains`, or `5 records in example.com`. `zoneNames` may repeat. */
+export function describeScope(
+  recordCount: number,
+  zoneNames: string[],
+): string {
+  const [firstName, ...otherNames] = new Set(zoneNames);
+  const zones =
+    firstName && otherNames.length === 0
+      ? toDisplayName(firstName)
+      : formatCount(otherNames.length + 1, 'domain');
+  return `${formatCount(recordCount, 'record')} in ${zones}`;
 }

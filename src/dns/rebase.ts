@@ -15,10 +15,20 @@ type RecordFinder = (
   id?: string,
 ) => DnsRecord | undefined;
 
-/** Finds by id, then by identity: a record that was deleted and restored has a new id. */
-function createRecordFinder(records: DnsRecord[]): RecordFinder {
+/**
+ * Finds by id, then by identity: a record that was deleted and restored has a new id. A record that one of
+ * `changes` starts from is found only by its id, since another change may take over its identity.
+ */
+function createRecordFinder(
+  records: DnsRecord[],
+  changes: RecordChange[],
+): RecordFinder {
+  const changedIds = new Set(changes.map(change => change.before?.id));
   const recordsById = new Map(records.map(record => [record.id, record]));
-  const recordsByName = groupBy(records, record => record.name);
+  const recordsByName = groupBy(
+    records.filter(record => !changedIds.has(record.id)),
+    record => record.name,
+  );
   return (record, id = '') =>
     recordsById.get(id) ??
     recordsByName
@@ -63,7 +73,7 @@ export function rebaseChanges(
   changes: RecordChange[],
   currentRecords: DnsRecord[],
 ): { changes: RecordChange[]; conflicts: Conflict[] } {
-  const findRecord = createRecordFinder(currentRecords);
+  const findRecord = createRecordFinder(currentRecords, changes);
   const rebasedChanges: RecordChange[] = [];
   const conflicts: Conflict[] = [];
 
@@ -109,7 +119,7 @@ export function findAppliedChanges(
   changes: RecordChange[],
   currentRecords: DnsRecord[],
 ): RecordChange<DnsRecord>[] {
-  const findRecord = createRecordFinder(currentRecords);
+  const findRecord = createRecordFinder(currentRecords, changes);
   return changes.flatMap((change): RecordChange<DnsRecord>[] => {
     if (change.kind === 'delete')
       return isChangeInEffect(change, findRecord) ? [change] : [];

@@ -19,13 +19,16 @@ export function toSearchableRecord(record: DnsRecord): SearchableRecord {
   return { record, searchText: (text + unicodeText).toLowerCase() };
 }
 
-/** Gives typed search text the spelling that `searchText` uses. */
+/** Gives typed search text the spelling that `searchText` uses. A pasted host loses its scheme, port and final dot. */
 export function normalizeSearchText(text: string): string {
   return normalizeIpv6Address(
     text
       .trim()
       .normalize('NFC')
       .toLowerCase()
+      .replace(/^https?:\/\/([^/]+)\/?$/, '$1')
+      .replace(/^\[([0-9a-f:]+)\](?::\d+)?$/, '$1')
+      .replace(/^(\d+(?:\.\d+){3})(?::\d+|[./])$/, '$1')
       .replace(/(\.[^.]*\D)\.$/, '$1'),
   );
 }
@@ -74,4 +77,10 @@ export function filterRecordGroups(
       ),
     }))
     .filter(group => group.entries.length > 0);
+}
+
+export function countRecords(
+  groups: { entries: SearchableRecord[] }[],
+): number {
+  return groups.reduce((sum, { entries }) => sum + entries.length, 0);
 }

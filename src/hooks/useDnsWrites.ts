@@ -1,13 +1,18 @@
+import { router } from 'expo-router';
 import {
   applyDnsChanges,
   createOperation,
+  type ApplyResult,
+  type ZoneOutcome,
 } from '@/dns-changes/applyDnsChanges';
 import { undoOperation } from '@/dns-changes/undoOperation';
 import { describeChange } from '@/dns/describeChange';
 import type { Conflict } from '@/dns/rebase';
 import type { DnsChange } from '@/dns/types';
-import { UserFacingError } from '@/lib/errors';
+import { getErrorMessage, UserFacingError } from '@/lib/errors';
+import { formatCount, formatInteger } from '@/lib/formatNumber';
 import type { HistoryOperation } from '@/stores/dnsHistoryStore';
+import type { ToastContent } from '@/stores/toastStore';
 import { useRuntime } from './useRuntime';
 import { useToast } from './useToast';
 import { useWrite, type Write } from './useWrite';
@@ -18,29 +23,67 @@ export class RecordConflictError extends UserFacingError {
   }
 }
 
-/** Returns a function that announces an applied operation with a toast that offers Undo. */
-export function useUndoToast(): (operation: HistoryOperation) => void {
+function describeFailure(
+  outcomes: ZoneOutcome[],
+  subject: string,
+): string | undefined {
+  const failures = outcomes.filter(outcome => outcome.status !== 'applied');
+  const [failure] = failures;
+  if (!failure) return undefined;
+  if (outcomes.length > 1)
+    return `${subject} stopped in ${formatInteger(failures.length)} of ${formatCount(outcomes.length, 'domain')}.`;
+  return failure.status === 'conflict'
+    ? `${subject} stopped: a record has been changed since.`
+    : getErrorMessage(failure.error);
+}
+
+/** Returns undefined when every zone succeeded. */
+function buildFailureToast(
+  outcomes: ZoneOutcome[],
+  subject: string,
+): ToastContent | undefined {
+  const message = describeFailure(outcomes, subject);
+  if (!message) return undefined;
+  return {
+    kind: 'error',
+    message,
+    action: { label: 'History', onPress: () => router.navigate('/history') },
+  };
+}
+
+/** Returns a function that announces the result of an operation. The toast of a success offers Undo. */
+export function useResultToast(): (result: ApplyResult) => void {
   const runtime = useRuntime();
   const showToast = useToast();
 
   const undo = useWrite(async (operation: HistoryOperation) => {
     showToast({ kind: 'info', message: 'Undoing…' });
     const { outcomes } = await undoOperation(runtime, operation);
-    const failure = outcomes.find(outcome => outcome.status !== 'applied');
-    if (failure?.status === 'conflict')
-      throw new UserFacingError(
-        'Undo stopped: a record has been changed since.',
-      );
-    if (failure) throw failure.error;
-    showToast({ kind: 'success', message: 'Change undone' });
+    showToast(
+      buildFailureToast(outcomes, 'Undo') ?? {
+        kind: 'success',
+        message: 'Change undone',
+      },
+    );
   });
 
-  return operation =>
-    showToast({
+  function buildSuccessToast({
+    operation,
+    outcomes,
+  }: ApplyResult): ToastContent {
+    if (outcomes.every(outcome => outcome.appliedCount === 0))
+      return { kind: 'info', message: 'Cloudflare already has this change.' };
+    return {
       kind: 'success',
       message: operation.title,
       action: { label: 'Undo', onPress: () => void undo.run(operation) },
-    });
+    };
+  }
+
+  return result =>
+    showToast(
+      buildFailureToast(result.outcomes, 'Saving') ?? buildSuccessToast(result),
+    );
 }
 
 /** Applies one change. A conflict reaches `onError` as a `RecordConflictError`. */
@@ -48,25 +91,19 @@ export function useRecordWrite(
   onError?: (error: unknown) => void,
 ): Write<DnsChange> {
   const runtime = useRuntime();
-  const showToast = useToast();
-  const showUndoToast = useUndoToast();
+  const showResultToast = useResultToast();
 
   return useWrite(async (change: DnsChange) => {
-    const { operation, outcomes } = await applyDnsChanges(
+    const result = await applyDnsChanges(
       runtime,
       [change],
       createOperation(describeChange(change, change.zone.name)),
     );
-    for (const outcome of outcomes) {
+    for (const outcome of result.outcomes) {
       if (outcome.status === 'conflict')
         throw new RecordConflictError(outcome.conflicts[0]);
       if (outcome.status !== 'applied') throw outcome.error;
-      if (outcome.appliedCount > 0) showUndoToast(operation);
-      else
-        showToast({
-          kind: 'info',
-          message: 'Cloudflare already has this change.',
-        });
     }
+    showResultToast(result);
   }, onError);
 }

@@ -41,6 +41,7 @@ type DnsHistoryState = {
   loadAllBatches: () => Promise<void>;
   loadPendingBatches: (zoneId?: string) => Promise<PendingBatch[]>;
   saveBatch: (batch: HistoryBatch) => Promise<void>;
+  removeBatches: (batches: HistoryBatch[]) => Promise<void>;
   removeOldOperations: () => Promise<void>;
   removeCredentialData: (credentialId: string) => Promise<void>;
 };
@@ -133,6 +134,7 @@ export function createDnsHistoryStore(
           await storage.removeItem(PENDING_PREFIX + path);
         set(state => ({ batches: { ...state.batches, [path]: batch } }));
       },
+      removeBatches: batches => removePaths(batches.map(getBatchPath)),
       async removeOldOperations() {
         const paths = await listPaths(BATCH_PREFIX);
         const operationIds = [

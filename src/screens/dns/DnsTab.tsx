@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,6 +14,8 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { groupRecords } from '@/dns/recordList';
 import type { DnsRecord } from '@/dns/types';
 import { useDnsRecords } from '@/hooks/useDnsRecords';
+import { HistoryButton } from '../history/HistoryButton';
+import { openZoneImport } from './DnsMenuButton';
 import { RecordList } from './RecordList';
 
 type Props = { zone: Zone };
@@ -35,7 +39,16 @@ export function DnsTab({ zone }: Props): ReactNode {
         message="Add a record to point this domain at your website or mail server."
       >
         <Button icon={Plus} label="Add record" onPress={openRecord} />
+        <Button
+          variant="secondary"
+          icon={FileDown}
+          label="Import a zone file"
+          onPress={() => openZoneImport(zone)}
+        />
       </EmptyState>
+      <View className="absolute right-4 top-3">
+        <HistoryButton zoneId={zone.id} />
+      </View>
     </ScreenScrollView>
   );
 
@@ -56,7 +69,7 @@ export function DnsTab({ zone }: Props): ReactNode {
           ) : (
             <RecordList
               groups={groups}
-              zoneName={zone.name}
+              zone={zone}
               onOpenRecord={openRecord}
               onRefresh={recordsQuery.refetch}
             />

@@ -1,28 +1,45 @@
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Zone } from '@/cloudflare/zones';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { ChipGroup } from '@/components/ChipGroup';
 import { NoMatches } from '@/components/EmptyState';
 import { FLOATING_BAR_HEIGHT, FloatingBar } from '@/components/FloatingBar';
+import { IconButton } from '@/components/IconButton';
 import { RecordTypeBadge } from '@/components/RecordTypeBadge';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { filterRecordGroups, type RecordGroup } from '@/dns/recordList';
+import {
+  countRecords,
+  filterRecordGroups,
+  type RecordGroup,
+} from '@/dns/recordList';
 import { getRecordType } from '@/dns/recordTypes';
 import type { DnsRecord } from '@/dns/types';
 import { formatCount, formatInteger } from '@/lib/formatNumber';
+import { HistoryButton } from '../history/HistoryButton';
+import { DnsMenuButton } from './DnsMenuButton';
 import { RecordRow } from './RecordRow';
+import { SelectionBar } from './SelectionBar';
+import { useRecordSelection } from './useRecordSelection';
 
 const ALL_TYPES = 'all';
 
 type Props = {
   groups: RecordGroup[];
-  zoneName: string;
+  zone: Zone;
   onOpenRecord: (record?: DnsRecord) => void;
   onRefresh: () => Promise<unknown>;
 };
+
+function getWritableRecords(groups: RecordGroup[]): DnsRecord[] {
+  return groups
+    .flatMap(({ entries }) => entries.map(({ record }) => record))
+    .filter(record => !record.isReadOnly);
+}
 
 function GroupHeader({
   type,
@@ -46,17 +63,16 @@ function GroupHeader({
 
 export function RecordList({
   groups,
-  zoneName,
+  zone,
   onOpenRecord,
   onRefresh,
 }: Props): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [chosenType, setChosenType] = useState(ALL_TYPES);
+  const { selectedIds, selectIds, toggleRecord, endSelection } =
+    useRecordSelection();
 
-  const recordCount = groups.reduce(
-    (sum, group) => sum + group.entries.length,
-    0,
-  );
+  const recordCount = countRecords(groups);
   // The chosen type loses its chip when its last record is deleted.
   const chosenGroup = groups.find(group => group.type === chosenType);
   const visibleGroups = filterRecordGroups(
@@ -71,12 +87,22 @@ export function RecordList({
 
   return (
     <>
-      <SearchField
-        placeholder={`Search ${formatCount(recordCount, 'record')}`}
-        value={searchText}
-        onChangeText={setSearchText}
-        className="mx-4 mt-3"
-      />
+      <View className="mx-4 mt-3 flex-row items-center gap-2">
+        <SearchField
+          placeholder={`Search ${formatCount(recordCount, 'record')}`}
+          value={searchText}
+          onChangeText={setSearchText}
+          className="flex-1"
+        />
+        {selectedIds ? (
+          <IconButton icon={X} label="Stop selecting" onPress={endSelection} />
+        ) : (
+          <>
+            <HistoryButton zoneId={zone.id} />
+            <DnsMenuButton zone={zone} onSelectRecords={() => selectIds([])} />
+          </>
+        )}
+      </View>
       <CardList
         sections={visibleGroups.map(({ type, entries }) => ({
           key: type,
@@ -87,8 +113,10 @@ export function RecordList({
         renderItem={entry => (
           <RecordRow
             record={entry.record}
-            zoneName={zoneName}
-            onPress={onOpenRecord}
+            zoneName={zone.name}
+            isChecked={selectedIds?.has(entry.record.id)}
+            onPress={selectedIds ? toggleRecord : onOpenRecord}
+            onLongPress={toggleRecord}
           />
         )}
         header={
@@ -118,12 +146,23 @@ export function RecordList({
         onRefresh={onRefresh}
       />
       <FloatingBar>
-        <Button
-          variant="floating"
-          icon={Plus}
-          label="Add record"
-          onPress={onOpenRecord}
-        />
+        {selectedIds ? (
+          <SelectionBar
+            zone={zone}
+            selectedRecords={getWritableRecords(groups).filter(({ id }) =>
+              selectedIds.has(id),
+            )}
+            visibleRecords={getWritableRecords(visibleGroups)}
+            onSelectIds={selectIds}
+          />
+        ) : (
+          <Button
+            variant="floating"
+            icon={Plus}
+            label="Add record"
+            onPress={onOpenRecord}
+          />
+        )}
       </FloatingBar>
     </>
   );

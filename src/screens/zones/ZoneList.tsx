@@ -4,33 +4,30 @@ import type { Zone } from '@/cloudflare/zones';
 import { CardList } from '@/components/CardList';
 import { ChipGroup } from '@/components/ChipGroup';
 import { NoMatches } from '@/components/EmptyState';
-import { SearchField } from '@/components/SearchField';
-import { normalizeSearchText } from '@/dns/recordList';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 import { useLockedZoneIds, usePinnedZoneIds } from '@/hooks/useZones';
-import { matchesName } from '@/lib/domainNames';
 import { formatInteger } from '@/lib/formatNumber';
+import { SearchBar } from '../search/SearchBar';
+import { SearchView } from '../search/SearchView';
 import { useZoneGroups, type ZoneFilter } from './useZoneGroups';
 import { ZoneRow } from './ZoneRow';
-
-const NO_MATCH_MESSAGES: Record<ZoneFilter, string> = {
-  all: 'No domain in this account matches your search.',
-  attention: 'No domain needs your attention.',
-  pinned: 'Pin a domain from its menu to keep it at the top.',
-};
 
 type Props = {
   zones: Zone[];
   selectedZoneId: string | undefined;
+  /** Undefined while the search is closed. */
+  searchText: string | undefined;
+  onSearchTextChange: (text: string | undefined) => void;
   onSelect: (zoneId: string) => void;
 };
 
 export function ZoneList({
   zones,
   selectedZoneId,
+  searchText,
+  onSearchTextChange,
   onSelect,
 }: Props): ReactNode {
-  const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ZoneFilter>('all');
   const groups = useZoneGroups(zones);
   const lockedIds = useLockedZoneIds();
@@ -42,66 +39,68 @@ export function ZoneList({
     'insights',
   );
 
-  const normalizedText = normalizeSearchText(searchText);
-  const visibleZones = groups[filter].filter(zone =>
-    matchesName(zone.name, normalizedText),
-  );
-
-  function clearFilters(): void {
-    setSearchText('');
-    setFilter('all');
+  function renderZone(zone: Zone): ReactNode {
+    return (
+      <ZoneRow
+        zone={zone}
+        isLocked={lockedIds.has(zone.id)}
+        isPinned={pinnedIds.has(zone.id)}
+        isSelected={zone.id === selectedZoneId}
+        onSelect={onSelect}
+      />
+    );
   }
+
+  const filterChips = (
+    <View className="pb-3">
+      <ChipGroup
+        label="Filter domains"
+        value={filter}
+        onChange={setFilter}
+        options={[
+          { value: 'all', label: `All ${formatInteger(groups.all.length)}` },
+          {
+            value: 'attention',
+            label: `Needs attention ${groups.attention.length}`,
+            dotColor: groups.attention.length > 0 ? 'danger' : undefined,
+          },
+          { value: 'pinned', label: `Pinned ${groups.pinned.length}` },
+        ]}
+      />
+    </View>
+  );
 
   return (
     <>
-      <SearchField
-        placeholder="Search domains, records or IPs"
-        value={searchText}
-        onChangeText={setSearchText}
-        className="mx-4 mt-3"
-      />
-      <CardList
-        sections={[{ key: 'zones', items: visibleZones }]}
-        getItemKey={zone => zone.id}
-        renderItem={zone => (
-          <ZoneRow
-            zone={zone}
-            isLocked={lockedIds.has(zone.id)}
-            isPinned={pinnedIds.has(zone.id)}
-            isSelected={zone.id === selectedZoneId}
-            onSelect={onSelect}
-          />
-        )}
-        header={
-          <View className="pb-3">
-            <ChipGroup
-              label="Filter domains"
-              value={filter}
-              onChange={setFilter}
-              options={[
-                {
-                  value: 'all',
-                  label: `All ${formatInteger(groups.all.length)}`,
-                },
-                {
-                  value: 'attention',
-                  label: `Needs attention ${groups.attention.length}`,
-                  dotColor: groups.attention.length > 0 ? 'danger' : undefined,
-                },
-                { value: 'pinned', label: `Pinned ${groups.pinned.length}` },
-              ]}
+      <SearchBar text={searchText} onChangeText={onSearchTextChange} />
+      {searchText === undefined ? (
+        <CardList
+          sections={[{ key: 'zones', items: groups[filter] }]}
+          getItemKey={zone => zone.id}
+          renderItem={renderZone}
+          header={filterChips}
+          emptyState={
+            <NoMatches
+              message={
+                filter === 'pinned'
+                  ? 'Pin a domain from its menu to keep it at the top.'
+                  : 'No domain needs your attention.'
+              }
+              onClear={() => setFilter('all')}
             />
-          </View>
-        }
-        emptyState={
-          <NoMatches
-            message={NO_MATCH_MESSAGES[normalizedText ? 'all' : filter]}
-            onClear={clearFilters}
-          />
-        }
-        scrollResetKey={`${filter} ${normalizedText}`}
-        onRefresh={refreshScreen}
-      />
+          }
+          scrollResetKey={filter}
+          onRefresh={refreshScreen}
+        />
+      ) : (
+        <SearchView
+          text={searchText}
+          onChangeText={onSearchTextChange}
+          accountZones={groups.all}
+          renderZone={renderZone}
+          onSelectZone={onSelect}
+        />
+      )}
     </>
   );
 }

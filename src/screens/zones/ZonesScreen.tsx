@@ -1,7 +1,8 @@
 import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { DASHBOARD_URL, getDashboardUrl } from '@/cloudflare/dashboardUrls';
+import type { Zone } from '@/cloudflare/zones';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { DomainsIllustration } from '@/components/illustrations/DomainsIllustration';
@@ -19,18 +20,22 @@ import { AccountPane } from '../shell/AccountPane';
 import { ZoneDetail } from '../zone/ZoneDetail';
 import { ZoneList } from './ZoneList';
 
-export function ZonesScreen(): ReactNode {
-  const zonesQuery = useZones();
-  const accountId = useActiveAccount().data?.id;
-  const lockedIds = useLockedZoneIds();
-  const { selection, select } = useSplitSelection('zones');
+type ListPaneProps = {
+  accountId: string | undefined;
+  accountZones: Zone[];
+  selectedZoneId: string | undefined;
+  onSelect: (zoneId: string) => void;
+};
 
-  const accountZones =
-    zonesQuery.data?.filter(zone => zone.accountId === accountId) ?? [];
-  const selectedZone = accountZones.find(
-    zone => zone.id === selection?.zoneId && !lockedIds.has(zone.id),
-  );
-  const selectZone = (zoneId: string): void => select({ zoneId });
+function ListPane({
+  accountId,
+  accountZones,
+  selectedZoneId,
+  onSelect,
+}: ListPaneProps): ReactNode {
+  const zonesQuery = useZones();
+  // Opening a result can switch the account, which remounts everything inside AccountPane.
+  const [searchText, setSearchText] = useState<string>();
 
   const noDomains = (
     <ScreenScrollView onRefresh={zonesQuery.refetch}>
@@ -55,33 +60,53 @@ export function ZonesScreen(): ReactNode {
   );
 
   return (
+    <AccountPane title="Zones">
+      <OfflineBanner
+        updatedAt={zonesQuery.dataUpdatedAt}
+        className="mx-4 mt-3"
+      />
+      <QueryState isFullScreen query={zonesQuery} skeleton={<ListSkeleton />}>
+        {() =>
+          accountZones.length === 0 ? (
+            noDomains
+          ) : (
+            <ZoneList
+              key={accountId}
+              zones={accountZones}
+              selectedZoneId={selectedZoneId}
+              searchText={searchText}
+              onSearchTextChange={setSearchText}
+              onSelect={onSelect}
+            />
+          )
+        }
+      </QueryState>
+    </AccountPane>
+  );
+}
+
+export function ZonesScreen(): ReactNode {
+  const { data: zones } = useZones();
+  const accountId = useActiveAccount().data?.id;
+  const lockedIds = useLockedZoneIds();
+  const { selection, select } = useSplitSelection('zones');
+
+  const accountZones =
+    zones?.filter(zone => zone.accountId === accountId) ?? [];
+  const selectedZone = accountZones.find(
+    zone => zone.id === selection?.zoneId && !lockedIds.has(zone.id),
+  );
+
+  return (
     <Screen>
       <SplitView
         list={
-          <AccountPane title="Zones">
-            <OfflineBanner
-              updatedAt={zonesQuery.dataUpdatedAt}
-              className="mx-4 mt-3"
-            />
-            <QueryState
-              isFullScreen
-              query={zonesQuery}
-              skeleton={<ListSkeleton />}
-            >
-              {() =>
-                accountZones.length === 0 ? (
-                  noDomains
-                ) : (
-                  <ZoneList
-                    key={accountId}
-                    zones={accountZones}
-                    selectedZoneId={selectedZone?.id}
-                    onSelect={selectZone}
-                  />
-                )
-              }
-            </QueryState>
-          </AccountPane>
+          <ListPane
+            accountId={accountId}
+            accountZones={accountZones}
+            selectedZoneId={selectedZone?.id}
+            onSelect={zoneId => select({ zoneId })}
+          />
         }
         detail={
           selectedZone ? (

@@ -1,0 +1,100 @@
+import { Fragment, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { getDiffLines, getDiffSegments } from '@/dns/describeChange';
+import { getSubjectRecord } from '@/dns/diff';
+import { formatRecordName } from '@/dns/names';
+import type { RecordChange } from '@/dns/types';
+import { Badge } from './Badge';
+import { RecordTypeBadge } from './RecordTypeBadge';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export const CHANGE_KIND_LABELS = {
+  create: 'Added',
+  update: 'Changed',
+  delete: 'Deleted',
+};
+
+const SEGMENT_STYLES = {
+  unchanged: { color: 'muted', className: 'no-underline' },
+  removed: { color: 'danger', className: 'line-through' },
+  added: { color: 'success', className: 'no-underline' },
+} as const;
+
+type InlineDiffProps = {
+  change: RecordChange;
+  zoneName: string;
+  numberOfLines?: number;
+};
+
+export function InlineDiff({
+  change,
+  zoneName,
+  numberOfLines,
+}: InlineDiffProps): ReactNode {
+  return (
+    <Text variant="mono" color="muted" numberOfLines={numberOfLines}>
+      {getDiffSegments(change, zoneName).map(({ kind, text }, index) => (
+        <Fragment key={index}>
+          {index > 0 && ' '}
+          <Text variant="mono" {...SEGMENT_STYLES[kind]}>
+            {text}
+          </Text>
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
+
+type Props = Omit<ComponentProps<typeof Row>, 'title'> & {
+  change: RecordChange;
+  zoneName: string;
+  /** A caption below the diff. */
+  note?: string;
+};
+
+export function ChangeRow({
+  change,
+  zoneName,
+  note,
+  ...rowProps
+}: Props): ReactNode {
+  const record = getSubjectRecord(change);
+  const kindLabel = CHANGE_KIND_LABELS[change.kind];
+  const description = getDiffLines(change, zoneName)
+    .map(line => line.text)
+    .join(' to ');
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${kindLabel}: ${description}`}
+      accessibilityHint={note}
+      title={
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" numberOfLines={1} className="shrink">
+            {formatRecordName(record.name, zoneName)}
+          </Text>
+          {change.kind !== 'update' && (
+            <Badge
+              label={kindLabel}
+              color={change.kind === 'create' ? 'success' : 'danger'}
+            />
+          )}
+        </View>
+      }
+      subtitle={
+        <>
+          <InlineDiff change={change} zoneName={zoneName} />
+          {note !== undefined && (
+            <Text variant="caption" color="muted">
+              {note}
+            </Text>
+          )}
+        </>
+      }
+      trailing={<RecordTypeBadge type={record.type} />}
+      {...rowProps}
+    />
+  );
+}

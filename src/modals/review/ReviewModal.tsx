@@ -1,0 +1,135 @@
+import { Redirect } from 'expo-router';
+import Undo from 'lucide-react-native/icons/undo-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { ModalScreen } from '@/components/ModalScreen';
+import { Text } from '@/components/Text';
+import { describeCacheTime } from '@/dns/dependents';
+import { describeScope } from '@/dns/describeChange';
+import type { DnsChange } from '@/dns/types';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useStores } from '@/hooks/useRuntime';
+import { useToggleSet } from '@/hooks/useToggleSet';
+import { formatCount } from '@/lib/formatNumber';
+import type { DnsReview } from '@/stores/dnsReviewStore';
+import { ChangeChecklist } from './ChangeChecklist';
+import { OutcomeButtons } from './OutcomeButtons';
+import { OutcomeList } from './OutcomeList';
+import { useReviewWrite } from './useReviewWrite';
+
+type ApplyButtonProps = {
+  changes: DnsChange[];
+  onApply: (changes: DnsChange[]) => unknown;
+};
+
+function ApplyButton({ changes, onApply }: ApplyButtonProps): ReactNode {
+  const isOffline = useIsOffline();
+  const cacheTime = describeCacheTime(changes);
+  const isDeletion =
+    changes.length > 0 && changes.every(({ kind }) => kind === 'delete');
+  return (
+    <>
+      <View className="items-center gap-0.5">
+        {cacheTime !== undefined && (
+          <Text variant="caption" color="muted" className="text-center">
+            {cacheTime}
+          </Text>
+        )}
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={Undo} color="primary" size={15} />
+          <Text variant="caption" color="muted" className="shrink">
+            You can undo this from History.
+          </Text>
+        </View>
+      </View>
+      <Button
+        variant={isDeletion ? 'danger' : 'primary'}
+        label={
+          isDeletion
+            ? `Delete ${formatCount(changes.length, 'record')}`
+            : `Apply ${formatCount(changes.length, 'change')}`
+        }
+        isDisabled={isOffline || changes.length === 0}
+        onPress={() => onApply(changes)}
+      />
+    </>
+  );
+}
+
+function Review({ review }: { review: DnsReview }): ReactNode {
+  const unchecked = useToggleSet<DnsChange>();
+  const { submittedChanges, outcomes, isApplying, applyChanges, closeReview } =
+    useReviewWrite(review);
+  const isOffline = useIsOffline();
+  const changes = submittedChanges ?? review.changes;
+
+  function renderButtons(): ReactNode {
+    if (isApplying)
+      return <Button isLoading label="Applying" onPress={closeReview} />;
+    if (submittedChanges || changes.length === 0)
+      return (
+        <OutcomeButtons
+          changes={changes}
+          outcomes={outcomes}
+          onApply={applyChanges}
+          onDone={closeReview}
+        />
+      );
+    return (
+      <ApplyButton
+        changes={changes.filter(change => !unchecked.items.has(change))}
+        onApply={applyChanges}
+      />
+    );
+  }
+
+  return (
+    <ModalScreen
+      hasOwnScrollView
+      title={review.undoneOperationId ? 'Review undo' : 'Review changes'}
+      subtitle={
+        changes.length > 0
+          ? describeScope(
+              changes.length,
+              changes.map(({ zone }) => zone.name),
+            )
+          : undefined
+      }
+      footer={
+        <>
+          {isOffline && (
+            <Banner
+              icon={WifiOff}
+              text="Offline · you can continue when you’re back online"
+            />
+          )}
+          {renderButtons()}
+        </>
+      }
+    >
+      {submittedChanges ? (
+        <OutcomeList
+          changes={changes}
+          outcomes={outcomes}
+          isApplying={isApplying}
+        />
+      ) : (
+        <ChangeChecklist
+          review={review}
+          uncheckedChanges={unchecked.items}
+          onToggle={unchecked.toggleItem}
+        />
+      )}
+    </ModalScreen>
+  );
+}
+
+export function ReviewModal(): ReactNode {
+  const { dnsReview } = useStores();
+  const [review] = useState(() => dnsReview.getState().review);
+  return review ? <Review review={review} /> : <Redirect href="/" />;
+}
