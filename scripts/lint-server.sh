@@ -4,8 +4,8 @@ set -eux
 
 export DJANGO_SETTINGS_MODULE=config.settings.lint
 
-poetry -C server run ruff check
-poetry -C server run ruff format --check
+poetry -C server run ruff check --config pyproject.toml . ../dev/server
+poetry -C server run ruff format --config pyproject.toml --check . ../dev/server
 poetry -C server run mypy
 poetry -C server check --lock
 poetry -C server run python manage.py makemigrations --check --dry-run

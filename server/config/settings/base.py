@@ -24,8 +24,11 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 16 * 1024
 SECURE_REFERRER_POLICY = "no-referrer"
 
 CLOUDFLARE_ORIGIN = env.str("CLOUDFLARE_ORIGIN", default="https://dash.cloudflare.com")
-CLOUDFLARE_TIMEOUT_SECONDS = 8
-OAUTH_RETURN_URLS = env.list("OAUTH_RETURN_URLS", default=["zonelight://oauth/callback"])
+# Abandoning a refresh that later succeeds loses the rotated token. The app waits 30 s.
+CLOUDFLARE_TIMEOUT_SECONDS = 25
+OAUTH_RETURN_URLS = env.list(
+    "OAUTH_RETURN_URLS", cast=str.strip, default=["zonelight://oauth/callback"]
+)
 RATE_LIMIT_PER_MINUTE = env.int("RATE_LIMIT_PER_MINUTE", default=60)
 
 DATABASE_TIMEOUT_MS = env.int("DATABASE_TIMEOUT_MS", default=500)

@@ -1,5 +1,7 @@
 """The default settings. Importing them fails unless every required variable is set."""
 
+import os
+
 from django.core.exceptions import ImproperlyConfigured
 
 from .base import *
@@ -16,13 +18,15 @@ REQUIRED_VARIABLES = [
     "TRUSTED_PROXY_COUNT",
 ]
 
-if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
+if missing_variables := [name for name in REQUIRED_VARIABLES if not os.environ.get(name)]:
     raise ImproperlyConfigured(f"Set the environment variables {', '.join(missing_variables)}.")
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+# env.str would read a secret that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
+CLOUDFLARE_CLIENT_SECRET = os.environ["CLOUDFLARE_CLIENT_SECRET"]
+
 CLOUDFLARE_CLIENT_ID = env.str("CLOUDFLARE_CLIENT_ID")
-CLOUDFLARE_CLIENT_SECRET = env.str("CLOUDFLARE_CLIENT_SECRET")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", cast=str.strip)
 
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("TRUSTED_PROXY_COUNT")
 if REST_FRAMEWORK["NUM_PROXIES"]:
@@ -36,7 +40,7 @@ SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
-ADMINS = [("Operator", address) for address in env.list("OPERATOR_EMAILS")]
+ADMINS = [("Operator", address) for address in env.list("OPERATOR_EMAILS", cast=str.strip)]
 SERVER_EMAIL = env.str("SERVER_EMAIL")
 EMAIL_SUBJECT_PREFIX = "[Zonelight] "
 EMAIL_TIMEOUT = 5
