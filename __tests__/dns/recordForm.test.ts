@@ -117,3 +117,44 @@ it('keeps the typed target when the type changes', () => {
     ),
   ).toEqual(['10', 'mail.example.net']);
 });
+
+it('gives an untouched field the default of the next type', () => {
+  expect(convertFormValues(createEmptyForm('SRV'), 'HTTPS')).toEqual([
+    '1',
+    '.',
+    '',
+  ]);
+});
+
+it('asks for a hostname when the field is empty', () => {
+  expect(parseNewRecord('CNAME', [' '])).toMatchObject({
+    errors: [{ message: 'Enter a hostname, such as host.example.net.' }],
+  });
+});
+
+it('accepts the CAA flags 128', () => {
+  expect(parseNewRecord('CAA', ['128', 'issue', 'ca.example'])).toMatchObject({
+    record: { data: { flags: 128, tag: 'issue', value: 'ca.example' } },
+  });
+});
+
+it.each([
+  'alpn="h3,h2" no-default-alpn',
+  'ALPN=h3,h2   no-default-alpn',
+  'alpn=“h3,h2” no-default-alpn=""',
+])('normalizes the HTTPS parameters %j', parameters => {
+  expect(parseNewRecord('HTTPS', ['1', '.', parameters])).toMatchObject({
+    record: { data: { value: 'alpn="h3,h2" no-default-alpn' } },
+  });
+});
+
+it.each([
+  ['HTTPS', ['1', '.', 'alpn="h3'], /key="value"/],
+  ['TLSA', ['3', '1', '1', 'abc'], /hexadecimal/],
+  ['OPENPGPKEY', ['not*base64'], /Base64/],
+  ['URI', ['10', '1', ''], /Enter an address/],
+])('refuses the %s values %j', (type, values, expectedMessage) => {
+  expect(parseNewRecord(type, values)).toMatchObject({
+    errors: [{ message: expect.stringMatching(expectedMessage) }],
+  });
+});

@@ -64,10 +64,14 @@ export function convertFormValues(
   form: RecordForm,
   nextType: string,
 ): string[] {
-  const currentPaths = getRecordFields(form.type).map(field => field.path);
+  const typedValues = new Map(
+    getRecordFields(form.type).map((field, index) => [
+      field.path,
+      form.values[index] === field.defaultValue ? '' : form.values[index],
+    ]),
+  );
   return getRecordFields(nextType).map(
-    field =>
-      form.values[currentPaths.indexOf(field.path)] ?? field.defaultValue ?? '',
+    field => typedValues.get(field.path) || (field.defaultValue ?? ''),
   );
 }
 

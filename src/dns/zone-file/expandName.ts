@@ -28,18 +28,21 @@ export function isAmbiguousName(token: string, zoneName: string): boolean {
   );
 }
 
+function unescapeName(token: string): string {
+  // Cloudflare has no dots within a label, so that escape stays and fails validation.
+  if (/\\(?:\.|046)/.test(token)) return token;
+  // Route 53 escapes a wildcard in octal, which RFC 1035 would read as the digit 4.
+  return unescapeText(token.replace(/^\\052(?=\.|$)/, '*'));
+}
+
 /** Returns the absolute name that `token` stands for, with a trailing dot. The result is not validated. */
 export function expandName(
   token: string,
   { zoneName, origin }: NameContext,
 ): string {
   if (token === '@') return origin;
-  // Cloudflare has no dots within a label, so that escape stays and fails validation.
-  const unescapedName = /\\(?:\.|046)/.test(token)
-    ? token
-    : unescapeText(token);
   // GoDaddy writes service names as `_sip._tcp.@`.
-  const name = unescapedName.replace(/\.@$/, '');
+  const name = unescapeName(token).replace(/\.@$/, '');
   if (name.endsWith('.')) return name;
   return origin === '.' || isAbsoluteName(name, zoneName)
     ? `${name}.`

@@ -15,6 +15,9 @@ const TOKEN = new RegExp(
   'g',
 );
 
+// Windows DNS Server stamps dynamically registered records with their age.
+const AGE_STAMP = /^\[AGE:\d+\]$/i;
+
 /** One directive or record: a line, or several lines joined by parentheses. */
 export type Entry = {
   source: SourceLine;
@@ -74,7 +77,9 @@ function joinLines(firstLine: Entry, lines: Entry[]): Entry {
   const tokens = lines.flatMap(line => line.tokens);
   return {
     ...firstLine,
-    tokens: tokens.filter(token => !isParenthesis(token)),
+    tokens: tokens.filter(
+      token => !isParenthesis(token) && !AGE_STAMP.test(token),
+    ),
     // Comments inside the parentheses describe single fields, not the record.
     comment: lines.at(-1)?.comment || firstLine.comment,
     error: lines.find(line => line.error)?.error ?? findSyntaxError(tokens),
