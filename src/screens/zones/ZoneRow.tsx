@@ -10,8 +10,10 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { LetterTile } from '@/components/LetterTile';
 import { Row } from '@/components/Row';
+import { SeverityBadge } from '@/components/SeverityBadge';
 import { StatusLine } from '@/components/StatusLine';
 import { Text } from '@/components/Text';
+import { useZoneSeverity } from '@/hooks/useInsights';
 import { usePaywall } from '@/hooks/usePro';
 import { useSslMode } from '@/hooks/useZoneSettings';
 import { useZoneMenu } from '../zone/useZoneMenu';
@@ -47,6 +49,7 @@ function UsableZoneRow({
   onSelect,
 }: Props): ReactNode {
   const { data: sslMode } = useSslMode(zone.id);
+  const severity = useZoneSeverity(zone);
   const openZoneMenu = useZoneMenu(zone);
   const status = ZONE_STATUS_STYLES[zone.status];
   // The SSL mode loads last and stands last, so that nothing moves when it arrives.
@@ -80,6 +83,7 @@ function UsableZoneRow({
         </View>
       }
       subtitle={<StatusLine color={status.color} text={details} />}
+      trailing={severity && <SeverityBadge severity={severity} />}
       accessibilityHint={isPinned ? 'Pinned' : undefined}
       isHighlighted={isSelected}
       onPress={() => onSelect(zone.id)}
