@@ -10,6 +10,7 @@ type SecurityLevelState = {
   /** The security level that each zone had before Under Attack mode, which Cloudflare does not keep. */
   previousLevels: PreviousLevel[];
   savePreviousLevel: (previousLevel: PreviousLevel) => Promise<void>;
+  removePreviousLevel: (zoneId: string) => Promise<void>;
   removeCredentialData: (credentialId: string) => Promise<void>;
 };
 
@@ -33,6 +34,13 @@ export function createSecurityLevelStore(
             ),
             previousLevel,
           ],
+        }));
+      },
+      async removePreviousLevel(zoneId) {
+        await set(state => ({
+          previousLevels: state.previousLevels.filter(
+            entry => entry.zoneId !== zoneId,
+          ),
         }));
       },
       async removeCredentialData(credentialId) {

@@ -1,0 +1,80 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Code from 'lucide-react-native/icons/code';
+import { useEffect, useState } from 'react';
+import type { Zone } from '@/cloudflare/zones';
+import {
+  DEVELOPMENT_MODE_SETTING,
+  type DevelopmentModeSetting,
+} from '@/cloudflare/zoneSettings';
+import { formatTimeLeft } from '@/lib/formatTimeLeft';
+import { useConfirm } from './useSheets';
+import { useToast } from './useToast';
+import { useWrite } from './useWrite';
+import { useZoneSetting, useZoneSettingRequests } from './useZoneSettings';
+
+const COUNTDOWN_INTERVAL_MS = 15_000;
+
+export type DevelopmentMode = {
+  query: UseQueryResult<DevelopmentModeSetting>;
+  isOn: boolean;
+  /** Such as "2 h 41 min left". Meaningful only while `isOn`. */
+  timeLeftText: string;
+  isPending: boolean;
+  /** Turning the mode on asks for confirmation. */
+  toggleMode: () => void;
+};
+
+/** Returns the epoch milliseconds of the latest tick. Ticks occur only while `isRunning`. */
+function useTickTime(isRunning: boolean): number {
+  const [tickTime, setTickTime] = useState(Date.now);
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const interval = setInterval(
+      () => setTickTime(Date.now()),
+      COUNTDOWN_INTERVAL_MS,
+    );
+    return () => clearInterval(interval);
+  }, [isRunning]);
+  return tickTime;
+}
+
+export function useDevelopmentMode(zone: Zone): DevelopmentMode {
+  const query = useZoneSetting(zone.id, DEVELOPMENT_MODE_SETTING);
+  const { updateValue } = useZoneSettingRequests(
+    zone.id,
+    DEVELOPMENT_MODE_SETTING,
+  );
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  const wasOnWhenFetched = query.data?.isOn ?? false;
+  const endsAt = query.data?.endsAt;
+  const now = Math.max(useTickTime(wasOnWhenFetched), query.dataUpdatedAt);
+  const isOn = wasOnWhenFetched && (endsAt === undefined || endsAt > now);
+
+  async function setMode(value: 'on' | 'off'): Promise<void> {
+    await updateValue(value);
+    showToast({ kind: 'success', message: `Development mode turned ${value}` });
+  }
+
+  const disableWrite = useWrite(() => setMode('off'));
+
+  function confirmEnable(): void {
+    confirm({
+      icon: Code,
+      title: 'Turn on development mode?',
+      message: `For 3 hours, every request to ${zone.displayName} skips the cache and reaches your server. Nothing is purged.`,
+      confirmLabel: 'Turn on',
+      onConfirm: () => setMode('on'),
+    });
+  }
+
+  return {
+    query,
+    isOn,
+    timeLeftText:
+      endsAt === undefined ? 'up to 3 h left' : formatTimeLeft(endsAt - now),
+    isPending: disableWrite.isPending,
+    toggleMode: isOn ? () => void disableWrite.run() : confirmEnable,
+  };
+}

@@ -1,0 +1,22 @@
+import dayjs from 'dayjs';
+import type { SslMode } from '@/cloudflare/zoneSettings';
+import { formatCount } from '@/lib/formatNumber';
+
+export const SSL_MODE_LABELS: Record<SslMode, string> = {
+  off: 'Off',
+  flexible: 'Flexible',
+  full: 'Full',
+  strict: 'Full (strict)',
+  origin_pull: 'Strict (always HTTPS)',
+  unknown: 'Other mode',
+};
+
+/** "expires in 61 days", "expires within a day" or "expired". */
+export function describeExpiry(expiresOn: string): string {
+  const expiry = dayjs(expiresOn);
+  if (expiry.isBefore()) return 'expired';
+  const dayCount = expiry.diff(dayjs(), 'day');
+  return dayCount === 0
+    ? 'expires within a day'
+    : `expires in ${formatCount(dayCount, 'day')}`;
+}
