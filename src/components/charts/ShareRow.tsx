@@ -12,6 +12,8 @@ type Props = {
   leading: ReactNode;
   title: string;
   value: string;
+  /** The minimum width of `value`, which aligns the columns of adjacent rows. */
+  valueWidth: number;
   secondaryValue: string;
   /** The length of the bar, from 0 to 1. */
   share: number;
@@ -24,6 +26,7 @@ export function ShareRow({
   leading,
   title,
   value,
+  valueWidth,
   secondaryValue,
   share,
   color,
@@ -56,7 +59,8 @@ export function ShareRow({
             weight="semibold"
             isTabular
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="min-w-12 text-right"
+            className="text-right"
+            style={{ minWidth: valueWidth }}
           >
             {value}
           </Text>

@@ -32,6 +32,7 @@ export const CountryRow = memo(function CountryRow({
       }
       title={name}
       value={isSortedByRequests ? requestsText : bytesText}
+      valueWidth={isSortedByRequests ? 50 : 70}
       secondaryValue={isSortedByRequests ? bytesText : requestsText}
       share={share}
       color={isSortedByRequests ? 'primary' : 'info'}

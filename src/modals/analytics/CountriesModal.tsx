@@ -40,7 +40,7 @@ export function CountriesModal({
       title="Countries"
       subtitle={`${zone.displayName} · ${RANGE_LABELS[range]}`}
     >
-      <View className="gap-3 px-4 py-1.5">
+      <View className="gap-3 px-4 pb-1 pt-1.5">
         <OfflineBanner updatedAt={trafficQuery.dataUpdatedAt} />
         <CountrySortControl value={sortKey} onChange={setSortKey} />
       </View>

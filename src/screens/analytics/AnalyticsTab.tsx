@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   sumTraffic,
   type Traffic,
@@ -94,11 +95,8 @@ export function AnalyticsTab({ zone }: Props): ReactNode {
 
   return (
     <>
-      <OfflineBanner
-        updatedAt={trafficQuery.dataUpdatedAt}
-        className="mx-4 mt-3"
-      />
-      <ScreenScrollView onRefresh={refreshScreen}>
+      <View className="gap-3 px-4 pb-1 pt-3">
+        <OfflineBanner updatedAt={trafficQuery.dataUpdatedAt} />
         <SegmentedControl
           label="Time range"
           options={RANGE_OPTIONS.map(option => ({
@@ -108,10 +106,18 @@ export function AnalyticsTab({ zone }: Props): ReactNode {
           value={range}
           onChange={selectRange}
         />
-        <QueryState query={trafficQuery} skeleton={<AnalyticsSkeleton />}>
-          {renderTraffic}
-        </QueryState>
-      </ScreenScrollView>
+      </View>
+      <QueryState
+        isFullScreen
+        query={trafficQuery}
+        skeleton={<AnalyticsSkeleton />}
+      >
+        {traffic => (
+          <ScreenScrollView onRefresh={refreshScreen}>
+            {renderTraffic(traffic)}
+          </ScreenScrollView>
+        )}
+      </QueryState>
     </>
   );
 }

@@ -38,7 +38,7 @@ export function MetricTiles({ traffic, value, onChange }: Props): ReactNode {
               metricName === value ? 'border-primary' : 'border-border',
             )}
           >
-            <View className="pb-0.5 pl-3 pr-0.5 pt-2.5">
+            <View className="pb-1 pl-3 pr-0.5 pt-2.5">
               <Text
                 variant="caption"
                 color="muted"
@@ -60,7 +60,7 @@ export function MetricTiles({ traffic, value, onChange }: Props): ReactNode {
             <Sparkline
               values={getSparklineValues(traffic, metricName)}
               color={color}
-              height={26}
+              height={24}
             />
           </Pressable>
         );

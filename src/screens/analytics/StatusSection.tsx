@@ -27,6 +27,7 @@ export function StatusSection({ statusCounts }: Props): ReactNode {
                 title={label}
                 secondaryValue={formatCompact(requests)}
                 value={formatPercent(share)}
+                valueWidth={50}
                 share={share}
                 color={color}
               />
