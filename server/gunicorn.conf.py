@@ -7,7 +7,7 @@ wsgi_app = "config.wsgi"
 
 # A request spends nearly all of its time waiting for Cloudflare, so threads set the concurrency.
 worker_class = "gthread"
-workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+workers = int(os.environ.get("WEB_CONCURRENCY", "4"))
 threads = 64
 
 # Exceeds the usual 60 s idle timeout of a proxy, which must be the side that closes a connection.

@@ -1,6 +1,7 @@
 """Client of Cloudflare's OAuth endpoints."""
 
 import logging
+import threading
 from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import Any
 
@@ -23,14 +24,22 @@ CONFIGURATION_ERRORS = (
     "unsupported_grant_type",
 )
 
-# All threads share this client for its open connections. It accepts no cookies, which would
-# otherwise pass from one user's exchange to the next.
-http_client = httpx.Client(
-    headers={"Accept": "application/json", "User-Agent": "zonelight-server"},
-    cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
-    # gunicorn's thread count already bounds the connections.
-    limits=httpx.Limits(max_connections=None, max_keepalive_connections=None),
-)
+SSL_CONTEXT = httpx.create_ssl_context()
+
+
+class ThreadState(threading.local):
+    """Holds one HTTP client per thread. A shared client serializes threads on its pool's lock."""
+
+    def __init__(self) -> None:
+        self.http_client = httpx.Client(
+            headers={"Accept": "application/json", "User-Agent": "zonelight-server"},
+            # An accepted cookie would pass from one user's exchange to the next.
+            cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
+            verify=SSL_CONTEXT,
+        )
+
+
+thread_state = ThreadState()
 
 
 def exchange_code(*, code: str, code_verifier: str, redirect_uri: str) -> dict[str, Any]:
@@ -67,7 +76,7 @@ def _request_tokens(form: dict[str, str]) -> dict[str, Any]:
 def _post_form(path: str, form: dict[str, str]) -> httpx.Response:
     """Never retries: reusing a code or refresh token can revoke the whole grant."""
     try:
-        response = http_client.post(
+        response = thread_state.http_client.post(
             settings.CLOUDFLARE_ORIGIN + path,
             data={
                 **form,

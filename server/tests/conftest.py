@@ -61,6 +61,7 @@ def production_environment(cloudflare, settings):
         "SECRET_KEY": "test-production-secret-key-" * 2,
         "SERVER_EMAIL": "server@zonelight.example",
         "TRUSTED_PROXY_COUNT": "1",
+        "WEB_CONCURRENCY": "1",
     }
     del environment["DJANGO_SETTINGS_MODULE"]
     return environment
