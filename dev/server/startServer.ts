@@ -41,6 +41,10 @@ export async function startServer(
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const exitPromise = once(gunicorn, 'exit');
+  const killGunicorn = (): boolean => gunicorn.kill('SIGINT');
+  // gunicorn would outlive a caller that crashes before calling stop.
+  process.once('exit', killGunicorn);
+
   const url = await readListeningUrl(gunicorn.stderr);
   // The request waits in the socket's backlog until a worker has booted.
   await fetch(`${url}/healthz`);
@@ -48,7 +52,8 @@ export async function startServer(
   return {
     url,
     async stop() {
-      gunicorn.kill('SIGINT');
+      process.off('exit', killGunicorn);
+      killGunicorn();
       await exitPromise;
     },
   };
