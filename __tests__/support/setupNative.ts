@@ -9,6 +9,18 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// The preset's mock returns constants, from which no PKCE challenge can be built.
+jest.mock('expo-crypto', () => {
+  const nodeCrypto = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: nodeCrypto.randomUUID,
+    getRandomValues: nodeCrypto.randomFillSync,
+    digestStringAsync: async (_algorithm: string, text: string) =>
+      nodeCrypto.createHash('sha256').update(text).digest('base64'),
+  };
+});
+
 // Without measurements, FlashList renders every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual(

@@ -65,15 +65,18 @@ export class FakeBackend {
     if (mode === 'unreachable')
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
-    const success =
-      config.url === '/oauth/revoke'
-        ? { status: 204, data: '' }
-        : { status: 200, data: this.tokens };
-    return {
-      ...(mode === 'success' ? success : REPLIES[mode]),
-      statusText: '',
-      headers: {},
-      config,
-    };
+    const response = { statusText: '', headers: {}, config };
+    if (mode !== 'success') {
+      throw new AxiosError(
+        'Request failed',
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        undefined,
+        { ...response, ...REPLIES[mode] },
+      );
+    }
+    return config.url === '/oauth/revoke'
+      ? { ...response, status: 204, data: '' }
+      : { ...response, status: 200, data: this.tokens };
   }
 }

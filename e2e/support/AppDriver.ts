@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { LaunchOptions } from '@dev/devGlobals';
 import type { Fault } from '@dev/fake-cloudflare/faults';
 import { createStableId } from '@dev/fake-cloudflare/random';
@@ -54,6 +54,26 @@ export class AppDriver {
 
   addFault(fault: Fault): void {
     this.cloudflare.state.faults.push(fault);
+  }
+
+  /** Turns the app lock on and leaves the app for 61 s. The prompt on return fails, so the lock screen stays. */
+  async lockApp(): Promise<void> {
+    await this.page.evaluate(async () => {
+      const { fakes, runtime } = globalThis.zonelight;
+      fakes.biometrics.isAccepting.setValue(false);
+      await runtime.stores.settings.getState().setBiometricLock(true);
+      fakes.appState.setValue('background');
+      fakes.clock.advance(61_000);
+      fakes.appState.setValue('active');
+    });
+    await expect(this.page.getByText(/That didn’t unlock it/)).toBeVisible();
+  }
+
+  async unlockApp(): Promise<void> {
+    await this.page.evaluate(() =>
+      globalThis.zonelight.fakes.biometrics.isAccepting.setValue(true),
+    );
+    await this.pressButton('Unlock');
   }
 
   setConnected(isConnected: boolean): Promise<void> {

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { WelcomeScreen as default } from '@/screens/welcome/WelcomeScreen';

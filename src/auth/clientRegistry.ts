@@ -5,7 +5,7 @@ import {
 import { formatDuration } from '@/lib/formatTime';
 import type { Services } from '@/services/types';
 import type { Stores } from '@/stores/stores';
-import { createSecretProvider } from './secretProvider';
+import { createAuthenticator } from './authenticator';
 
 export type ClientRegistry = {
   /** Returns the one client of a saved credential, so that all callers share its limits and its token. */
@@ -20,14 +20,10 @@ export function createClientRegistry(
 
   function createClient(credentialId: string): CloudflareClient {
     return createCloudflareClient({
-      ...createSecretProvider(services, stores, credentialId),
+      ...createAuthenticator(services, stores, credentialId),
       baseUrl: services.urls.cloudflareApi,
       httpAdapter: services.httpAdapter,
       timeoutMs: services.requestTimeoutMs,
-      onInvalidCredential: () =>
-        void stores.credentials
-          .getState()
-          .updateCredential(credentialId, { status: 'rejected' }),
       onReachability: isReachable =>
         stores.connectivity.setState({ isReachable }),
       onRateLimit: delaySeconds =>

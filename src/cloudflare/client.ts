@@ -12,9 +12,9 @@ import {
 
 export type CloudflareClientOptions = TransportOptions & {
   getAuthHeaders: () => AuthHeaders | Promise<AuthHeaders>;
-  /** Replaces an access token that Cloudflare rejected. The request is then sent once more. */
-  refreshAuth?: (rejectedHeaders: AuthHeaders) => Promise<void>;
-  onInvalidCredential?: () => void;
+  /** Tries to replace a secret that Cloudflare rejected. If it resolves to true, the request is sent once more. */
+  renewAuth?: (rejectedHeaders: AuthHeaders) => Promise<boolean>;
+  onInvalidCredential?: () => Promise<void>;
 };
 
 export type RestRequest<Result> = Partial<HttpRequest> & {
@@ -113,7 +113,7 @@ export function createCloudflareClient(
   async function sendAuthenticated(
     request: HttpRequest,
     permission: Permission,
-    canRefresh = true,
+    canRenew = true,
   ): Promise<z.infer<typeof envelopeSchema>> {
     const authHeaders = await options.getAuthHeaders();
     const { body, failure } = await sendHttpRequest(request, authHeaders);
@@ -121,11 +121,10 @@ export function createCloudflareClient(
 
     const kind = await resolveKind(failure, authHeaders);
     if (kind === 'invalid_credential') {
-      if (canRefresh && options.refreshAuth) {
-        await options.refreshAuth(authHeaders);
+      if (canRenew && (await options.renewAuth?.(authHeaders))) {
         return sendAuthenticated(request, permission, false);
       }
-      options.onInvalidCredential?.();
+      await options.onInvalidCredential?.();
     }
     throw buildError(
       kind,

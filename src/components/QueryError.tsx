@@ -57,6 +57,17 @@ export function QueryError({ error, isFullScreen, onRetry }: Props): ReactNode {
   if (hasErrorKind(error, 'plan_restricted'))
     return <Notice isDashed icon={CircleSlash} title={error.message} />;
 
+  // CredentialGate offers the sign-in and the retry, once for the whole screen.
+  if (hasErrorKind(error, 'invalid_credential')) {
+    return (
+      <Notice
+        isDashed
+        icon={KeyRound}
+        title="This loads once you’re signed in"
+      />
+    );
+  }
+
   const isOffline = hasErrorKind(error, 'network');
   const title = isOffline ? 'You’re offline' : 'Couldn’t load this';
   const message = isOffline

@@ -28,7 +28,13 @@ export function useActiveAccount(): QueryStatus<Account | null> {
   });
 
   const zones = zonesQuery.data;
-  const accounts = mergeAccounts(accountsQuery.data ?? [], zones ?? []);
+  const enteredAccounts = credential.accountId
+    ? [{ id: credential.accountId, name: credential.label }]
+    : [];
+  const accounts = mergeAccounts(
+    [...enteredAccounts, ...(accountsQuery.data ?? [])],
+    zones ?? [],
+  );
   const chosenAccount = accounts.find(({ id }) => id === activeAccountId);
   // The default is the owner of the first zone, which the free tier always covers.
   const defaultAccount = zonesQuery.isPending

@@ -117,7 +117,8 @@ export function createQueryCache(
     queryClient,
     restoreQueries,
     async replaceData(queryKey, data) {
-      await cancelRead(queryKey);
+      if (queryClient.isFetching({ queryKey, exact: true }))
+        await cancelRead(queryKey);
       await writeData(queryKey, data);
     },
     async updateData<Data>(queryKey: QueryKey, update: (data: Data) => Data) {

@@ -16,6 +16,8 @@ export type Credential = {
   subjectId: string;
   secretRef: string;
   email?: string;
+  /** The account that the user named for an account token that cannot list it. */
+  accountId?: string;
   refreshRef?: string;
   /** When the OAuth access token expires. RFC 3339, like `createdAt`. */
   expiresAt?: string;

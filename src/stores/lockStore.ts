@@ -10,6 +10,8 @@ type Instant = { wallTime: number; monotonicTime: number };
 type LockState = {
   /** False at launch and after the timeout. It locks the app only while the `biometricLock` setting is on. */
   isAuthenticated: boolean;
+  /** How often the timeout has passed since launch, whether or not the lock is on. */
+  timeoutCount: number;
   appStatus: AppStatus;
   backgroundedAt?: Instant;
   setAppStatus: (appStatus: AppStatus) => void;
@@ -29,25 +31,23 @@ function hasLockExpired(start: Instant, end: Instant): boolean {
 export function createLockStore(clock: Clock): StoreApi<LockState> {
   return createStore<LockState>()((set, get) => ({
     isAuthenticated: false,
+    timeoutCount: 0,
     appStatus: 'active',
     setAppStatus(appStatus) {
       const now = {
         wallTime: clock.getWallTime(),
         monotonicTime: clock.getMonotonicTime(),
       };
-      const { backgroundedAt, isAuthenticated } = get();
+      const { backgroundedAt, timeoutCount } = get();
       if (appStatus === 'background') {
         set({ appStatus, backgroundedAt: backgroundedAt ?? now });
-      } else if (appStatus === 'active' && backgroundedAt) {
-        set({
-          appStatus,
-          backgroundedAt: undefined,
-          isAuthenticated:
-            isAuthenticated && !hasLockExpired(backgroundedAt, now),
-        });
-      } else {
-        set({ appStatus });
+        return;
       }
+      // iOS reports `inactive` on the way back, and the content must not show in between.
+      if (backgroundedAt && hasLockExpired(backgroundedAt, now)) {
+        set({ isAuthenticated: false, timeoutCount: timeoutCount + 1 });
+      }
+      set({ appStatus, backgroundedAt: undefined });
     },
     // Android's passcode prompt is another activity, and the time spent in it must not lock the app again.
     markAuthenticated: () =>

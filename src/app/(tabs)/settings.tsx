@@ -1,3 +1,11 @@
-export default function Route(): null {
-  return null;
+import type { ReactNode } from 'react';
+import { LazyTab } from '@/navigation/LazyTab';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+export default function SettingsRoute(): ReactNode {
+  return (
+    <LazyTab>
+      <SettingsScreen />
+    </LazyTab>
+  );
 }

@@ -1,0 +1,1 @@
+export { PrivacySheet as default } from '@/modals/privacy/PrivacySheet';
