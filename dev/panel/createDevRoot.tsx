@@ -18,6 +18,8 @@ export function createDevRoot(
   options: LaunchOptions,
 ): ComponentType {
   const App = createRoot(runtime.services);
+  // One element for all renders: rendering ExpoRoot again would reset the navigation state.
+  const app = <App />;
   const seeding = seedRuntime(runtime, fakes, options);
 
   return function DevRoot(): ReactNode {
@@ -27,7 +29,7 @@ export function createDevRoot(
     useEffect(() => void seeding.finally(() => setIsSeeded(true)), []);
 
     if (!isSeeded) return null;
-    if (options.isPanelHidden) return <App />;
+    if (options.isPanelHidden) return app;
     return (
       <ColorSchemeContext value={scheme}>
         <SafeAreaProvider>
@@ -53,7 +55,7 @@ export function createDevRoot(
                 />
               )}
               <View className={clsx('flex-1', isHomeScreenOpen && 'hidden')}>
-                <App />
+                {app}
               </View>
             </SafeAreaProvider>
           </ThemedView>
