@@ -201,15 +201,13 @@ describe('history', () => {
       isFreePlan: true,
     };
     for (let index = 0; index < MAX_HISTORY_OPERATIONS; index += 1) {
-      await runtime.stores.dnsHistory
-        .getState()
-        .saveBatch({
-          id: 'batch',
-          operation: createOperation('Newer'),
-          zone,
-          status: 'applied',
-          changes: [],
-        });
+      await runtime.stores.dnsHistory.getState().saveBatch({
+        id: 'batch',
+        operation: createOperation('Newer'),
+        zone,
+        status: 'applied',
+        changes: [],
+      });
     }
 
     await applyReplace();

@@ -127,6 +127,21 @@ it('fetches only the zones that are stale', async () => {
   ]);
 });
 
+it('fetches each zone once when a second load starts during the first', async () => {
+  const { runtime } = await createTestRuntime({ isPro: true });
+  let secondLoad: Promise<unknown> | undefined;
+
+  await loadZoneRecords(runtime, {
+    maxAgeMs: 0,
+    onProgress({ completedCount }) {
+      if (completedCount === 1) secondLoad = loadStaleZones(runtime);
+    },
+  });
+  await secondLoad;
+
+  expect(getRequests('/dns_records')).toHaveLength(AGENCY_ZONE_COUNT);
+});
+
 it('reports a failed zone and loads the others', async () => {
   addFault({ kind: 'server_error', path: getFakeZone('kiln.example').id });
   const { runtime } = await createTestRuntime({ isPro: true });

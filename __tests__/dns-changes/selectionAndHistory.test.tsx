@@ -81,6 +81,18 @@ describe('selection', () => {
     expect(await screen.findByText('1 selected')).toBeOnTheScreen();
   });
 
+  it('cannot be applied with every change unchecked', async () => {
+    await startSelection();
+    await pressButton('Select all');
+    await pressButton('Delete');
+
+    await pressButton('Uncheck all');
+
+    expect(
+      await screen.findByRole('button', { name: 'Apply 0 changes' }),
+    ).toBeDisabled();
+  });
+
   it('mounts a bounded number of rows in a review of 3,500 changes', async () => {
     await startSelection('site-001.example', { logins: ['large'] });
 

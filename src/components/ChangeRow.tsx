@@ -1,6 +1,6 @@
 import { Fragment, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getDiffLines, getDiffSegments } from '@/dns/describeChange';
+import { getDiffLines, getInlineDiff } from '@/dns/describeChange';
 import { getSubjectRecord } from '@/dns/diff';
 import { formatRecordName } from '@/dns/names';
 import type { RecordChange } from '@/dns/types';
@@ -32,10 +32,17 @@ export function InlineDiff({
   zoneName,
   numberOfLines,
 }: InlineDiffProps): ReactNode {
-  return (
-    <Text variant="mono" color="muted" numberOfLines={numberOfLines}>
-      {getDiffSegments(change, zoneName).map(({ kind, text }, index) => (
-        <Fragment key={index}>
+  return getInlineDiff(change, zoneName).map((segments, lineIndex) => (
+    <Text
+      key={lineIndex}
+      variant="mono"
+      color="muted"
+      numberOfLines={
+        segments.every(({ kind }) => kind === 'unchanged') ? 1 : numberOfLines
+      }
+    >
+      {segments.map(({ kind, text }, index) => (
+        <Fragment key={`${index} ${kind}`}>
           {index > 0 && ' '}
           <Text variant="mono" {...SEGMENT_STYLES[kind]}>
             {text}
@@ -43,7 +50,7 @@ export function InlineDiff({
         </Fragment>
       ))}
     </Text>
-  );
+  ));
 }
 
 type Props = Omit<ComponentProps<typeof Row>, 'title'> & {

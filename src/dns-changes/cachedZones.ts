@@ -1,4 +1,8 @@
-import type { QueryKey } from '@tanstack/react-query';
+import {
+  partialMatchKey,
+  type QueryCacheNotifyEvent,
+  type QueryKey,
+} from '@tanstack/react-query';
 import throttle from 'es-toolkit/compat/throttle';
 import { hasErrorKind } from '@/cloudflare/errors';
 import type { Zone } from '@/cloudflare/zones';
@@ -123,6 +127,19 @@ export async function restoreCachedZones(runtime: Runtime): Promise<void> {
   );
 }
 
+function affectsSnapshot({
+  type,
+  query: { queryKey },
+}: QueryCacheNotifyEvent): boolean {
+  const credentialId = String(queryKey[0]);
+  return (
+    (type === 'updated' || type === 'removed') &&
+    [getZonesKey(credentialId), getDnsRecordsKey(credentialId)].some(prefix =>
+      partialMatchKey(queryKey, prefix),
+    )
+  );
+}
+
 /** Restores the persisted entries, and calls `onSnapshot` now and after every change. Returns the unsubscribe function. */
 export function observeCachedZones(
   runtime: Runtime,
@@ -145,8 +162,7 @@ export function observeCachedZones(
     stores.settings.subscribe(handleAccessChange),
     stores.entitlement.subscribe(handleAccessChange),
     queryCache.queryClient.getQueryCache().subscribe(event => {
-      if (event.type === 'updated' || event.type === 'removed')
-        scheduleSnapshot();
+      if (affectsSnapshot(event)) scheduleSnapshot();
     }),
   ];
   handleAccessChange();

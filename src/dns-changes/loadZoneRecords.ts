@@ -57,19 +57,27 @@ async function loadZoneLists(
 /** After a series of failures of one credential, the returned function repeats the last error without a request. */
 function createZoneFetcher(
   runtime: Runtime,
+  staleUntil: number,
 ): (zone: CachedZone) => Promise<void> {
+  const { queryClient } = runtime.queryCache;
   const errorsByCredential = new Map<string, unknown[]>();
   const getErrors = (id: string): unknown[] => errorsByCredential.get(id) ?? [];
 
   return async zone => {
     const { credentialId } = zone;
     await assertZoneUnlocked(runtime, zone);
+
+    // A concurrent load may have fetched the zone by now, or may be fetching it.
+    const queryKey = getDnsRecordsKey(credentialId, zone.id);
+    const state = queryClient.getQueryState(queryKey);
+    if (state && state.dataUpdatedAt > staleUntil && !state.error) return;
+
     if (getErrors(credentialId).length >= MAX_CONSECUTIVE_FAILURES)
       throw getErrors(credentialId).at(-1);
-    reserveRequest(runtime);
+    if (state?.fetchStatus !== 'fetching') reserveRequest(runtime);
     try {
-      await runtime.queryCache.queryClient.query({
-        queryKey: getDnsRecordsKey(credentialId, zone.id),
+      await queryClient.query({
+        queryKey,
         queryFn: () =>
           listDnsRecords(runtime.clients.getClient(credentialId), zone.id),
         staleTime: 0,
@@ -96,7 +104,7 @@ export async function loadZoneRecords(
   await restoreCachedZones(runtime);
   const listFailures = await loadZoneLists(runtime, maxAgeMs);
 
-  const fetchZone = createZoneFetcher(runtime);
+  const fetchZone = createZoneFetcher(runtime, staleUntil);
   const zoneFailures = new Map<string, LoadFailure>();
   const attemptedKeys = new Set<string>();
   const getKey = (zone: CachedZone): string =>

@@ -78,30 +78,7 @@ function formatContext(words: string[]): string {
   return `${text.slice(0, MAX_CONTEXT_LENGTH / 2)}…${text.slice(-MAX_CONTEXT_LENGTH / 2)}`;
 }
 
-/** Returns `change` as one line, in which only the words that differ are marked. */
-export function getDiffSegments(
-  { before, after }: RecordChange,
-  zoneName: string,
-): DiffSegment[] {
-  const changedProperties =
-    before && after ? getChangedProperties(before, after) : [];
-
-  function getWords(record: DnsRecordInput | undefined): string[] {
-    if (!record) return [];
-    return [
-      ...(changedProperties.includes('name')
-        ? [getRelativeName(record.name, zoneName)]
-        : []),
-      ...(changedProperties.includes('type') ? [record.type] : []),
-      ...formatRecordValue(record).split(' '),
-      ...changedProperties
-        .flatMap(property => formatAttribute(record, property))
-        .flatMap(attribute => ['·', attribute]),
-    ];
-  }
-
-  const oldWords = getWords(before);
-  const newWords = getWords(after);
+function diffWords(oldWords: string[], newWords: string[]): DiffSegment[] {
   const startCount = countCommonWords(oldWords, newWords);
   const endCount = countCommonWords(
     oldWords.slice(startCount).reverse(),
@@ -119,6 +96,36 @@ export function getDiffSegments(
     },
   ];
   return segments.filter(segment => segment.text !== '');
+}
+
+/** Returns a line for the value and for each changed attribute. Only the words that differ are marked. */
+export function getInlineDiff(
+  { before, after }: RecordChange,
+  zoneName: string,
+): DiffSegment[][] {
+  const changedProperties =
+    before && after ? getChangedProperties(before, after) : [];
+
+  function getValueWords(record: DnsRecordInput | undefined): string[] {
+    if (!record) return [];
+    return [
+      ...(changedProperties.includes('name')
+        ? [getRelativeName(record.name, zoneName)]
+        : []),
+      ...(changedProperties.includes('type') ? [record.type] : []),
+      ...formatRecordValue(record).split(' '),
+    ];
+  }
+
+  const valueLine = diffWords(getValueWords(before), getValueWords(after));
+  if (!before || !after) return [valueLine];
+  const attributeLines = changedProperties.map(property =>
+    diffWords(
+      formatAttribute(before, property),
+      formatAttribute(after, property),
+    ),
+  );
+  return [valueLine, ...attributeLines.filter(line => line.length > 0)];
 }
 
 /** Returns a title such as `Deleted A record “www”`. */

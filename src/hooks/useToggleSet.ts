@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-type ToggleSet<Item> = {
+export type ToggleSet<Item> = {
   items: ReadonlySet<Item>;
   /** Keeps its identity, so that it re-renders no memoized row. */
   toggleItem: (item: Item) => void;

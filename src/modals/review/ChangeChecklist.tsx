@@ -8,8 +8,10 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { SectionHeader } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
 import type { DnsChange } from '@/dns/types';
 import { useDependentFinder } from '@/hooks/useDependentFinder';
+import type { ToggleSet } from '@/hooks/useToggleSet';
 import { groupBy } from '@/lib/collections';
 import { toDisplayName } from '@/lib/domainNames';
 import { formatInteger } from '@/lib/formatNumber';
@@ -18,14 +20,14 @@ import { ReplacementCard } from './ReplacementCard';
 import { ReviewRow } from './ReviewRow';
 
 const ALL_GROUPS = 'All';
+const SELECT_ALL_MIN_CHANGES = 6;
 
 /** `group` is the filter chip that the item belongs to. */
 type Item = OmittedItem | { key: string; group: string; change: DnsChange };
 
 type Props = {
   review: DnsReview;
-  uncheckedChanges: ReadonlySet<DnsChange>;
-  onToggle: (change: DnsChange) => void;
+  unchecked: ToggleSet<DnsChange>;
 };
 
 function buildItems({ changes, omitted = [] }: DnsReview): Item[] {
@@ -50,11 +52,26 @@ function buildSections(items: Item[]): CardSection<Item>[] {
   }));
 }
 
-export function ChangeChecklist({
-  review,
-  uncheckedChanges,
-  onToggle,
+function SelectionSummary({
+  review: { changes },
+  unchecked,
 }: Props): ReactNode {
+  const isAllChecked = unchecked.items.size === 0;
+  return (
+    <View className="flex-row items-center justify-between gap-3 px-0.5 pb-3 pt-1">
+      <Text variant="caption" color="muted" isTabular className="shrink">
+        {formatInteger(changes.length - unchecked.items.size)} of{' '}
+        {formatInteger(changes.length)} selected
+      </Text>
+      <TextButton
+        label={isAllChecked ? 'Uncheck all' : 'Check all'}
+        onPress={() => unchecked.setItems(new Set(isAllChecked ? changes : []))}
+      />
+    </View>
+  );
+}
+
+export function ChangeChecklist({ review, unchecked }: Props): ReactNode {
   const [items] = useState(() => buildItems(review));
   const [chosenGroup, setChosenGroup] = useState(ALL_GROUPS);
   const findDependents = useDependentFinder();
@@ -98,6 +115,9 @@ export function ChangeChecklist({
           />
         </View>
       )}
+      {review.changes.length >= SELECT_ALL_MIN_CHANGES && (
+        <SelectionSummary review={review} unchecked={unchecked} />
+      )}
     </View>
   );
 
@@ -109,9 +129,9 @@ export function ChangeChecklist({
         'change' in item ? (
           <ReviewRow
             change={item.change}
-            isChecked={!uncheckedChanges.has(item.change)}
+            isChecked={!unchecked.items.has(item.change)}
             findDependents={findDependents}
-            onToggle={onToggle}
+            onToggle={unchecked.toggleItem}
           />
         ) : (
           <Row title={item.title} subtitle={item.description} />

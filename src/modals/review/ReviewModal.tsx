@@ -26,37 +26,40 @@ type ApplyButtonProps = {
   onApply: (changes: DnsChange[]) => unknown;
 };
 
+function ReviewNotes({ changes }: { changes: DnsChange[] }): ReactNode {
+  const cacheTime = describeCacheTime(changes);
+  return (
+    <View className="items-center gap-0.5">
+      {cacheTime !== undefined && (
+        <Text variant="caption" color="muted" className="text-center">
+          {cacheTime}
+        </Text>
+      )}
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={Undo} color="primary" size={15} />
+        <Text variant="caption" color="muted" className="shrink">
+          You can undo this from History.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 function ApplyButton({ changes, onApply }: ApplyButtonProps): ReactNode {
   const isOffline = useIsOffline();
-  const cacheTime = describeCacheTime(changes);
   const isDeletion =
     changes.length > 0 && changes.every(({ kind }) => kind === 'delete');
   return (
-    <>
-      <View className="items-center gap-0.5">
-        {cacheTime !== undefined && (
-          <Text variant="caption" color="muted" className="text-center">
-            {cacheTime}
-          </Text>
-        )}
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={Undo} color="primary" size={15} />
-          <Text variant="caption" color="muted" className="shrink">
-            You can undo this from History.
-          </Text>
-        </View>
-      </View>
-      <Button
-        variant={isDeletion ? 'danger' : 'primary'}
-        label={
-          isDeletion
-            ? `Delete ${formatCount(changes.length, 'record')}`
-            : `Apply ${formatCount(changes.length, 'change')}`
-        }
-        isDisabled={isOffline || changes.length === 0}
-        onPress={() => onApply(changes)}
-      />
-    </>
+    <Button
+      variant={isDeletion ? 'danger' : 'primary'}
+      label={
+        isDeletion
+          ? `Delete ${formatCount(changes.length, 'record')}`
+          : `Apply ${formatCount(changes.length, 'change')}`
+      }
+      isDisabled={isOffline || changes.length === 0}
+      onPress={() => onApply(changes)}
+    />
   );
 }
 
@@ -80,17 +83,26 @@ function Review({ review }: { review: DnsReview }): ReactNode {
         />
       );
     return (
-      <ApplyButton
-        changes={changes.filter(change => !unchecked.items.has(change))}
-        onApply={applyChanges}
-      />
+      <>
+        <ReviewNotes changes={changes} />
+        <ApplyButton
+          changes={changes.filter(change => !unchecked.items.has(change))}
+          onApply={applyChanges}
+        />
+      </>
     );
+  }
+
+  function getTitle(): string {
+    if (isApplying) return 'Applying changes';
+    if (submittedChanges) return 'Results';
+    return review.undoneOperationId ? 'Review undo' : 'Review changes';
   }
 
   return (
     <ModalScreen
       hasOwnScrollView
-      title={review.undoneOperationId ? 'Review undo' : 'Review changes'}
+      title={getTitle()}
       subtitle={
         changes.length > 0
           ? describeScope(
@@ -118,11 +130,7 @@ function Review({ review }: { review: DnsReview }): ReactNode {
           isApplying={isApplying}
         />
       ) : (
-        <ChangeChecklist
-          review={review}
-          uncheckedChanges={unchecked.items}
-          onToggle={unchecked.toggleItem}
-        />
+        <ChangeChecklist review={review} unchecked={unchecked} />
       )}
     </ModalScreen>
   );

@@ -71,7 +71,9 @@ function describeStatus({
     appliedCount === changeCount
       ? total
       : `${formatInteger(appliedCount)} of ${total} saved`;
-  return `${HISTORY_STATUS_STYLES[status].label} · ${result}`;
+  return status === 'partly_applied' || status === 'failed'
+    ? result
+    : `${HISTORY_STATUS_STYLES[status].label} · ${result}`;
 }
 
 type EntryDetailProps = { entry: HistoryEntry; isIncomplete: boolean };

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { InlineDiff } from '@/components/ChangeRow';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
@@ -40,15 +42,13 @@ export function HistoryRow({
             />
           )}
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {status !== 'applied' && (
-              <Text
-                variant="caption"
-                weight="semibold"
-                color={color}
-              >{`${label} · `}</Text>
-            )}
             {details}
           </Text>
+          {status !== 'applied' && (
+            <View className="items-start pt-1">
+              <Badge label={label} color={color} />
+            </View>
+          )}
         </>
       }
       onPress={() =>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Replace from 'lucide-react-native/icons/replace';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
@@ -82,6 +82,15 @@ function buildSections(
   ].filter(section => section.items.length > 0);
 }
 
+function describeMatches(matches: IndexedZone<CachedZone>[]): string {
+  return matches.length > 0
+    ? describeScope(
+        countRecords(matches),
+        matches.map(({ zone }) => zone.name),
+      )
+    : 'No matching records';
+}
+
 export function SearchResults({
   text,
   cache,
@@ -97,7 +106,6 @@ export function SearchResults({
     findZones(text, accountZones, cache.zones),
     matches,
   );
-  const recordCount = countRecords(matches);
   const target = parseTarget(text);
   const replaceableCount = target
     ? countReplaceableRecords(matches, target.value)
@@ -135,19 +143,16 @@ export function SearchResults({
     <View className="gap-3 pb-3">
       <CoverageCard
         title={
-          recordCount > 0
-            ? describeScope(
-                recordCount,
-                matches.map(({ zone }) => zone.name),
-              )
-            : 'No matching records'
+          index.length > 0
+            ? describeMatches(matches)
+            : 'Records not searched yet'
         }
         cache={cache}
         loader={loader}
       />
       {replaceableCount > 0 && (
         <Button
-          icon={Replace}
+          icon={ArrowRightLeft}
           label={`Replace in ${formatCount(replaceableCount, 'record')}`}
           isDisabled={isOffline}
           onPress={openReplace}
