@@ -56,7 +56,7 @@ test.describe('on a touch screen', () => {
     }
 
     await expect(
-      page.getByRole('radio', { name: '24 h' }),
+      page.getByRole('radio', { name: /^Threats/ }),
     ).not.toBeInViewport();
   });
 });

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@dev/fake-cloudflare/fixtures/trafficProfiles';
 import { addFault, getFakeZone } from '../support/fakeCloudflare';
@@ -93,5 +94,25 @@ it('reports a failed check instead of implying a healthy zone', async () => {
 
   expect(
     await screen.findByText('Couldn’t check for server errors'),
+  ).toBeOnTheScreen();
+});
+
+it('updates the incident when the refetch interval elapses', async () => {
+  const setIntervalSpy = jest.spyOn(timeoutManager, 'setInterval');
+  await renderZone('bluefern.example', 'overview');
+  await screen.findByText('Visitors are getting errors');
+  updateTrafficProfile('bluefern.example', {
+    incident: {
+      start: 0,
+      end: Infinity,
+      errorRatio: 1,
+      statusWeights: { 521: 1 },
+    },
+  });
+
+  for (const [callback] of [...setIntervalSpy.mock.calls]) callback();
+
+  expect(
+    await screen.findByText('100% of requests failed in the last hour'),
   ).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ function Summary({ traffic }: { traffic: Traffic }): ReactNode {
   const totals = sumTraffic(traffic.points);
   return (
     <Card>
-      <View className="px-3.5 pt-3">
+      <View className="px-3.5 pb-1 pt-3">
         <View className="min-h-[22px] flex-row items-center justify-between gap-2">
           <Text variant="caption" color="muted" className="shrink">
             {`Requests · ${RANGE_LABELS['24h']}`}
@@ -51,7 +51,7 @@ function Summary({ traffic }: { traffic: Traffic }): ReactNode {
       <Sparkline
         values={getSparklineValues(traffic, 'requests')}
         color={totals.requests > 0 ? 'primary' : 'border'}
-        height={56}
+        height={52}
       />
       <TrafficTotals totals={totals} />
     </Card>
