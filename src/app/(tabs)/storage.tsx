@@ -1,3 +1,11 @@
-export default function Route(): null {
-  return null;
+import type { ReactNode } from 'react';
+import { LazyTab } from '@/navigation/LazyTab';
+import { StorageScreen } from '@/screens/storage/StorageScreen';
+
+export default function StorageRoute(): ReactNode {
+  return (
+    <LazyTab>
+      <StorageScreen />
+    </LazyTab>
+  );
 }
