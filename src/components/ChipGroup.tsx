@@ -1,5 +1,4 @@
 import clsx from 'clsx';
-import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
@@ -25,7 +24,7 @@ type Props<Value> = {
   value: Value;
   onChange: (value: Value) => void;
   /** A button that stays at the end of the row while the chips scroll. */
-  action?: { label: string; icon: LucideIcon; onPress: () => void };
+  action?: { label: string; onPress: () => void };
 };
 
 /** A single-choice row of chips. It scrolls through the screen margin of its parent, and keeps the selected chip in view. */
@@ -129,7 +128,6 @@ export function ChipGroup<Value extends string>({
               <Text variant="caption" weight="semibold">
                 {action.label}
               </Text>
-              <Icon icon={action.icon} color="muted" size={14} />
             </View>
           </View>
         </Pressable>

@@ -97,17 +97,12 @@ function parseComment(text: string, zone: ZoneRules): ParseResult<string> {
 }
 
 function parseName(form: RecordForm, zone: ZoneRules): ParseResult<string> {
-  const result = parseRecordName(form.name, zone.name);
-  if (
-    result.isValid &&
-    form.type === 'SRV' &&
-    !/^_[^.]+\._[^.]+\./.test(result.value)
-  ) {
+  if (form.type === 'SRV' && !/^_[^.]+\._[^.]/.test(form.name.trim())) {
     return rejectValue(
       'Start the name with the service and protocol, such as _sip._tcp.',
     );
   }
-  return result;
+  return parseRecordName(form.name, zone.name);
 }
 
 /**

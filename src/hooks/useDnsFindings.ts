@@ -34,15 +34,15 @@ export function useDnsFindings(zone: Zone): DnsFinding[] {
   const { data: zones } = useZones();
   const lockedZoneIds = useLockedZoneIds();
 
-  const targetZones = useMemo(
-    () => findTargetZones(records ?? [], zones ?? []),
-    [records, zones],
+  const relatedZones = useMemo(
+    () =>
+      findTargetZones(records ?? [], zones ?? [])
+        .filter(({ id }) => id !== zone.id && !lockedZoneIds.has(id))
+        // Other nameservers answer for a pending or moved zone, so its records prove nothing.
+        .filter(({ status }) => status === 'active' || status === 'paused')
+        .slice(0, MAX_RELATED_ZONES),
+    [records, zones, zone.id, lockedZoneIds],
   );
-  const relatedZones = targetZones
-    .filter(({ id }) => id !== zone.id && !lockedZoneIds.has(id))
-    // Other nameservers answer for a pending or moved zone, so its records prove nothing.
-    .filter(({ status }) => status === 'active' || status === 'paused')
-    .slice(0, MAX_RELATED_ZONES);
   const recordLists = useQueries({
     queries: relatedZones.map(({ id }) => ({
       queryKey: getDnsRecordsKey(credential.id, id),
@@ -53,9 +53,12 @@ export function useDnsFindings(zone: Zone): DnsFinding[] {
     combine: selectRecordLists,
   });
 
-  const loadedZones = relatedZones.flatMap(({ name }, index) => {
-    const relatedRecords = recordLists[index];
-    return relatedRecords ? [{ name, records: relatedRecords }] : [];
-  });
-  return checkZone(records ?? [], zone.name, loadedZones);
+  // React Compiler does not memoize this by itself, and a large zone takes several frames to check.
+  return useMemo(() => {
+    const loadedZones = relatedZones.flatMap(({ name }, index) => {
+      const relatedRecords = recordLists[index];
+      return relatedRecords ? [{ name, records: relatedRecords }] : [];
+    });
+    return checkZone(records ?? [], zone.name, loadedZones);
+  }, [records, zone.name, relatedZones, recordLists]);
 }

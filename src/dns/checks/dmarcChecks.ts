@@ -1,6 +1,6 @@
-import { formatRecordName } from '../names';
 import { isSpfRecord } from '../spf';
 import type { DnsRecord } from '../types';
+import { describeMail } from './describeMail';
 import { buildTxtCreation } from './fixes';
 import type { DnsFinding } from './types';
 import { hasType, type ZoneIndex } from './zoneIndex';
@@ -71,7 +71,7 @@ export function findMalformedDmarc(zone: ZoneIndex): DnsFinding[] {
         kind: 'malformed_dmarc',
         severity: 'error',
         title: 'DMARC record isn’t valid',
-        summary: `Mail from ${formatRecordName(name.slice(DMARC_PREFIX.length), zone.name)} can be spoofed`,
+        summary: `${describeMail(name.slice(DMARC_PREFIX.length), zone.name)} can be spoofed`,
         explanation: `${error} Until this is corrected, receivers may ignore your DMARC policy or send you no reports.`,
         records: txtRecords,
       };

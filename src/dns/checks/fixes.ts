@@ -83,11 +83,11 @@ export function buildSpfMerge(records: DnsRecord[]): DnsFix | undefined {
     description:
       'Merge them into one record that allows every sender they list.',
     changes: [
-      buildUpdate(keptRecord, { content }),
       ...otherRecords.map((before): RecordChange => ({
         kind: 'delete',
         before,
       })),
+      buildUpdate(keptRecord, { content }),
     ],
   };
 }

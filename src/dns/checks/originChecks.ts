@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/collections';
 import { formatRecordName } from '../names';
 import { formatRecordValue } from '../recordValues';
 import { AUTO_TTL } from '../types';
@@ -10,9 +11,7 @@ export function findExposedOrigins(zone: ZoneIndex): DnsFinding[] {
     ({ type }) => type === 'A' || type === 'AAAA',
   );
   const proxiedRecords = addressRecords.filter(record => record.proxied);
-  const proxiedByAddress = new Map(
-    proxiedRecords.map(record => [formatRecordValue(record), record]),
-  );
+  const proxiedByAddress = groupBy(proxiedRecords, formatRecordValue);
   // Cloudflare proxies all addresses of a name when one of them is proxied.
   const proxiedNames = new Set(proxiedRecords.map(record => record.name));
 
@@ -25,7 +24,7 @@ export function findExposedOrigins(zone: ZoneIndex): DnsFinding[] {
   return addressRecords.flatMap((record): DnsFinding | [] => {
     const proxiedRecord = proxiedNames.has(record.name)
       ? undefined
-      : proxiedByAddress.get(formatRecordValue(record));
+      : proxiedByAddress.get(formatRecordValue(record))?.[0];
     if (!proxiedRecord) return [];
     const name = formatRecordName(record.name, zone.name);
     const proxyFix = {
@@ -37,7 +36,7 @@ export function findExposedOrigins(zone: ZoneIndex): DnsFinding[] {
       kind: 'exposed_origin',
       severity: 'warning',
       title: 'Origin address is exposed',
-      summary: `${name} reveals ${record.content}`,
+      summary: `“${name}” reveals ${record.content}`,
       explanation: `The proxy hides the address of “${formatRecordName(proxiedRecord.name, zone.name)}”, but “${name}” publishes it, so attackers can bypass Cloudflare. Proxy this record if it serves only web traffic. Otherwise move its service to another address.`,
       records: [record, proxiedRecord],
       fix:

@@ -1,6 +1,6 @@
-import { formatRecordName } from '../names';
 import { isSpfRecord } from '../spf';
 import type { DnsRecord } from '../types';
+import { describeMail } from './describeMail';
 import {
   buildSpfMerge,
   buildSpfRestriction,
@@ -20,7 +20,7 @@ export function findMultipleSpf(zone: ZoneIndex): DnsFinding[] {
         kind: 'multiple_spf',
         severity: 'error',
         title: 'Several SPF records',
-        summary: `Mail from ${formatRecordName(name, zone.name)} may bounce`,
+        summary: `${describeMail(name, zone.name)} may bounce`,
         explanation:
           'SPF lists the servers that may send your mail. A name can have only one SPF record. With more, receivers use none of them, and may reject your mail or mark it as spam.',
         records: spfRecords,
@@ -41,7 +41,7 @@ export function findPermissiveSpf(zone: ZoneIndex): DnsFinding[] {
       kind: 'permissive_spf',
       severity: 'error',
       title: 'SPF allows any sender',
-      summary: `Anyone can send as ${formatRecordName(record.name, zone.name)}`,
+      summary: `${describeMail(record.name, zone.name)} can be spoofed`,
       explanation:
         'This SPF record has +all, which approves every server on the internet. Forged mail passes as yours. List your real senders and end with ~all or -all.',
       records: [record],
@@ -77,7 +77,7 @@ export function findMissingSpf(zone: ZoneIndex): DnsFinding[] {
         kind: 'missing_spf',
         severity: 'warning',
         title: 'No SPF record',
-        summary: `Mail from ${formatRecordName(name, zone.name)} may go to spam`,
+        summary: `${describeMail(name, zone.name)} may go to spam`,
         explanation:
           'This name has an MX record but no SPF record, which lists the servers that may send its mail. Receivers can’t tell your mail from forgeries.',
         records: [],

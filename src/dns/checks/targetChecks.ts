@@ -1,4 +1,5 @@
 import { toDisplayName } from '@/lib/domainNames';
+import { getRecordIdentity } from '../diff';
 import { formatRecordName } from '../names';
 import { formatRecordValue, getTargetName } from '../recordValues';
 import type { DnsRecord } from '../types';
@@ -43,7 +44,7 @@ export function findMissingTargets(zone: ZoneIndex): DnsFinding[] {
       id: `missing_target:${record.id}`,
       kind: 'missing_target',
       severity: 'error',
-      title: `${record.type} points to a missing name`,
+      title: `Missing ${record.type === 'TXT' ? 'SPF' : record.type} target`,
       summary: `${formatRecordName(record.name, zone.name)} → ${toDisplayName(targetName)}`,
       explanation: `${toDisplayName(targetName)} belongs to one of your domains but has no ${missingPart}, so lookups fail. Correct the target, add it, or delete this record.`,
       records: [record],
@@ -55,11 +56,12 @@ function buildMxRetarget(
   zone: ZoneIndex,
   record: DnsRecord,
   alias: DnsRecord,
+  mxIdentities: Set<string>,
 ): DnsFix | undefined {
   const content = formatRecordValue(alias);
-  const isAlreadyListed = zone.recordsByName
-    .get(record.name)
-    ?.some(other => other.type === 'MX' && getTargetName(other) === content);
+  const isAlreadyListed = mxIdentities.has(
+    getRecordIdentity({ ...record, content }),
+  );
   // Following a proxied alias would publish the origin that it hides.
   if (
     alias.proxied ||
@@ -76,9 +78,10 @@ function buildMxRetarget(
 }
 
 export function findMxAliases(zone: ZoneIndex): DnsFinding[] {
-  return zone.records.flatMap((record): DnsFinding | [] => {
-    const alias =
-      record.type === 'MX' ? findTargetAlias(zone, record) : undefined;
+  const mxRecords = zone.records.filter(record => record.type === 'MX');
+  const mxIdentities = new Set(mxRecords.map(getRecordIdentity));
+  return mxRecords.flatMap((record): DnsFinding | [] => {
+    const alias = findTargetAlias(zone, record);
     // Cloudflare answers with addresses for a flattened CNAME, and always flattens the apex.
     if (!alias || alias.settings.flatten_cname || zone.isApex(alias.name))
       return [];
@@ -90,7 +93,7 @@ export function findMxAliases(zone: ZoneIndex): DnsFinding[] {
       summary: `${toDisplayName(alias.name)} is a CNAME`,
       explanation: `A mail server’s name must have an address of its own, but ${toDisplayName(alias.name)} is a CNAME. Some senders refuse to deliver to it.`,
       records: [record],
-      fix: buildMxRetarget(zone, record, alias),
+      fix: buildMxRetarget(zone, record, alias, mxIdentities),
     };
   });
 }
@@ -129,7 +132,7 @@ export function findCnameLoops(zone: ZoneIndex): DnsFinding[] {
       kind: 'cname_loop',
       severity: 'error',
       title: 'CNAME loop',
-      summary: `${formatRecordName(firstRecord.name, zone.name)} leads back to itself`,
+      summary: `“${formatRecordName(firstRecord.name, zone.name)}” leads back to itself`,
       explanation:
         'These aliases form a circle and never reach an address, so the names don’t work. Point one of them at a real host.',
       records,

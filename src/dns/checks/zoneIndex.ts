@@ -11,7 +11,10 @@ const REFERRING_SPF_TERMS = ['include', 'redirect'];
 export type ZoneIndex = ZoneRecords & {
   recordsByName: Map<string, DnsRecord[]>;
   isApex: (name: string) => boolean;
-  /** Returns undefined when the answer is unknown: no indexed zone holds `name`, or a wildcard or delegation may answer. */
+  /**
+   * Returns one record of each type that `name` has, or undefined when that is unknown:
+   * no indexed zone holds `name`, or a wildcard or delegation may answer.
+   */
   findRecords: (name: string) => DnsRecord[] | undefined;
 };
 
@@ -53,31 +56,33 @@ export function hasType(
   return records?.some(record => types.includes(record.type)) ?? false;
 }
 
+/** Keeps one record of each type per name, so that a lookup costs the same however many records the name has. */
 function indexNames({ name, records }: ZoneRecords): {
   recordsByName: Map<string, DnsRecord[]>;
   delegatedNames: Set<string>;
 } {
-  const delegations = records.filter(
-    record => record.type === 'NS' && record.name !== name,
-  );
-  return {
-    recordsByName: groupBy(records, record => record.name),
-    delegatedNames: new Set(delegations.map(record => record.name)),
-  };
+  const recordsByName = new Map<string, DnsRecord[]>();
+  const delegatedNames = new Set<string>();
+  for (const record of records) {
+    const nameRecords = recordsByName.get(record.name) ?? [];
+    if (!hasType(nameRecords, record.type))
+      recordsByName.set(record.name, [...nameRecords, record]);
+    if (record.type === 'NS' && record.name !== name)
+      delegatedNames.add(record.name);
+  }
+  return { recordsByName, delegatedNames };
 }
 
 export function createZoneIndex(
   zone: ZoneRecords,
   relatedZones: ZoneRecords[],
 ): ZoneIndex {
-  const ownNames = indexNames(zone);
   const namesByZone = new Map(
-    relatedZones.map(relatedZone => [
-      relatedZone.name,
-      indexNames(relatedZone),
+    [...relatedZones, zone].map(heldZone => [
+      heldZone.name,
+      indexNames(heldZone),
     ]),
   );
-  namesByZone.set(zone.name, ownNames);
 
   function findRecords(name: string): DnsRecord[] | undefined {
     const names = findEnclosingZone(name, namesByZone);
@@ -96,7 +101,7 @@ export function createZoneIndex(
 
   return {
     ...zone,
-    recordsByName: ownNames.recordsByName,
+    recordsByName: groupBy(zone.records, record => record.name),
     isApex: name => namesByZone.has(name),
     findRecords,
   };

@@ -31,44 +31,43 @@ function getAddressKey({ type, name }: DnsRecordInput): string | undefined {
  * With `replacesZone`, the remaining records would be deleted, so they are paired too and keep their attributes.
  */
 export function matchRecords(
-  lines: RecordLine[],
+  linesByIdentity: Map<string, RecordLine>,
   records: DnsRecord[],
   replacesZone: boolean,
-): Map<RecordLine, DnsRecord> {
+): { matches: Map<RecordLine, DnsRecord>; unmatchedRecords: DnsRecord[] } {
   const matches = new Map<RecordLine, DnsRecord>();
+  const unmatchedRecords = new Set<DnsRecord>();
+  for (const record of records) {
+    const line = linesByIdentity.get(getRecordIdentity(record));
+    if (line) matches.set(line, record);
+    else unmatchedRecords.add(record);
+  }
 
-  function pairByKey(
-    candidates: DnsRecord[],
-    getKey: KeyGetter,
-    { requiresUniqueKey = false } = {},
-  ): void {
-    const matchedRecords = new Set(matches.values());
-    const recordsByKey = groupBy(
-      candidates.filter(record => !matchedRecords.has(record)),
-      getKey,
+  function pairByKey(getKey: KeyGetter): void {
+    const writableRecords = [...unmatchedRecords].filter(
+      record => !record.isReadOnly,
     );
-    const linesByKey = groupBy(
-      lines.filter(line => !matches.has(line)),
-      line => getKey(line.record),
+    const unmatchedLines = [...linesByIdentity.values()].filter(
+      line => !matches.has(line),
     );
-    linesByKey.delete(undefined);
+    const recordsByKey = groupBy(writableRecords, getKey);
 
-    for (const [key, keyLines] of linesByKey) {
+    for (const [key, keyLines] of groupBy(unmatchedLines, line =>
+      getKey(line.record),
+    )) {
       const keyRecords = recordsByKey.get(key) ?? [];
-      if (requiresUniqueKey && (keyLines.length > 1 || keyRecords.length > 1))
-        continue;
-      keyLines.forEach((line, index) => {
+      const isAmbiguous = keyLines.length > 1 || keyRecords.length > 1;
+      if (key === undefined || (isAmbiguous && !replacesZone)) continue;
+      for (const [index, line] of keyLines.entries()) {
         const record = keyRecords[index];
-        if (record) matches.set(line, record);
-      });
+        if (!record) break;
+        matches.set(line, record);
+        unmatchedRecords.delete(record);
+      }
     }
   }
 
-  const writableRecords = records.filter(record => !record.isReadOnly);
-  pairByKey(records, getRecordIdentity);
-  pairByKey(writableRecords, getPurposeKey, {
-    requiresUniqueKey: !replacesZone,
-  });
-  if (replacesZone) pairByKey(writableRecords, getAddressKey);
-  return matches;
+  pairByKey(getPurposeKey);
+  if (replacesZone) pairByKey(getAddressKey);
+  return { matches, unmatchedRecords: [...unmatchedRecords] };
 }

@@ -62,21 +62,20 @@ export function planImport(
 ): ImportPlan {
   const replacesZone = deletesAbsent && canReplaceZone(file);
   const { linesByIdentity, duplicates } = separateDuplicates(file.recordLines);
-  const lines = [...linesByIdentity.values()];
-  const matches = matchRecords(lines, records, replacesZone);
+  const { matches, unmatchedRecords } = matchRecords(
+    linesByIdentity,
+    records,
+    replacesZone,
+  );
 
-  const matchedRecords = new Set(matches.values());
-  const absentRecords = records.filter(
-    record =>
-      !matchedRecords.has(record) &&
-      isDeletable(record, zone.name) &&
-      !linesByIdentity.has(getRecordIdentity(record)),
+  const absentRecords = unmatchedRecords.filter(record =>
+    isDeletable(record, zone.name),
   );
   const deletedRecords = replacesZone ? absentRecords : [];
-  const retypedRecords = Array.from(matches).flatMap(([line, record]) =>
-    line.record.type === record.type ? [] : [record],
-  );
-  const removedRecords = new Set([...deletedRecords, ...retypedRecords]);
+  const removedRecords = new Set(deletedRecords);
+  matches.forEach((record, line) => {
+    if (record.type !== line.record.type) removedRecords.add(record);
+  });
   const names = createNameRegistry(
     records.filter(record => !removedRecords.has(record)),
     zone.name,
@@ -93,7 +92,7 @@ export function planImport(
     absent: canReplaceZone(file) ? absentRecords : [],
   };
 
-  for (const line of lines) {
+  for (const line of linesByIdentity.values()) {
     const before = matches.get(line);
     const mergedRecord = mergeRecord(
       line,

@@ -1,8 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardList } from '@/components/CardList';
@@ -74,6 +76,12 @@ export function ImportPreview({
           color="warning"
           title="No records to import"
           message={`Check that this is a BIND zone file for ${zone.displayName}, saved as UTF-8 text.`}
+        />
+      )}
+      {file.records.length > 0 && file.errors.length > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          text="Lines with errors are left out. Nothing is deleted while the file has errors."
         />
       )}
       {isUpToDate && (

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ChipGroup } from '@/components/ChipGroup';
 import { COMMON_TYPES, getRecordType, OTHER_TYPES } from '@/dns/recordTypes';
@@ -14,12 +13,12 @@ export function TypeChooser({ type, onChange }: Props): ReactNode {
 
   function openTypePicker(): void {
     openMenu({
-      title: 'More record types',
-      items: OTHER_TYPES.map(otherType => ({
-        label: otherType,
-        description: getRecordType(otherType)?.title,
-        isSelected: otherType === type,
-        onPress: () => onChange(otherType),
+      title: 'Record type',
+      items: [...COMMON_TYPES, ...OTHER_TYPES].map(itemType => ({
+        label: itemType,
+        description: getRecordType(itemType)?.title,
+        isSelected: itemType === type,
+        onPress: () => onChange(itemType),
       })),
     });
   }
@@ -30,7 +29,7 @@ export function TypeChooser({ type, onChange }: Props): ReactNode {
       options={chipTypes.map(value => ({ value, label: value }))}
       value={type}
       onChange={onChange}
-      action={{ label: 'More', icon: ChevronDown, onPress: openTypePicker }}
+      action={{ label: 'More', onPress: openTypePicker }}
     />
   );
 }

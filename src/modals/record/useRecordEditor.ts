@@ -74,18 +74,20 @@ export function useRecordEditor(
   const [original, setOriginal] = useState(record);
   const [conflict, setConflict] = useState<Conflict>();
   const [formError, setFormError] = useState<string>();
+  // A record that was deleted elsewhere is added again with its tags and settings.
+  const baseRecord = original ?? record;
 
   const form = useForm<RecordForm>({
     defaultValues: record
       ? toRecordForm(record, zone.name)
       : createEmptyForm('A'),
-    resolver: createResolver(zone, original),
+    resolver: createResolver(zone, baseRecord),
   });
   const values = useWatch({
     control: form.control,
     compute: (formValues: RecordForm) => formValues,
   });
-  const result = parseRecordForm(values, zone, original);
+  const result = parseRecordForm(values, zone, baseRecord);
   const change = result.isValid
     ? buildChange(original, result.record)
     : undefined;

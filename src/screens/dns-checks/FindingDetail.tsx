@@ -17,7 +17,10 @@ import type { DnsRecord } from '@/dns/types';
 import { useZoneReference } from '@/hooks/useDnsRecords';
 import { useDnsReview } from '@/hooks/useDnsReview';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { formatInteger } from '@/lib/formatNumber';
 import { FindingTile } from './FindingTile';
+
+const MAX_RECORD_ROWS = 10;
 
 type Props = { zone: Zone; finding: DnsFinding };
 
@@ -47,16 +50,24 @@ export function FindingDetail({ zone, finding }: Props): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-start gap-3">
+      <View className="flex-row items-start gap-3 pt-1">
         <FindingTile finding={finding} />
         <Text className="flex-1">{finding.explanation}</Text>
       </View>
       {records.length > 0 && (
-        <Section title={records.length === 1 ? 'Record' : 'Records'}>
+        <Section
+          title={records.length === 1 ? 'Record' : 'Records'}
+          trailing={
+            records.length > MAX_RECORD_ROWS &&
+            `${MAX_RECORD_ROWS} of ${formatInteger(records.length)}`
+          }
+        >
           <Card>
-            {records.map(record => (
+            {records.slice(0, MAX_RECORD_ROWS).map(record => (
               <Row
                 key={record.id}
+                aria-label={`Open ${record.type} record ${formatRecordName(record.name, zone.name)}`}
+                accessibilityHint={formatRecordValue(record)}
                 leading={<RecordTypeBadge type={record.type} />}
                 title={formatRecordName(record.name, zone.name)}
                 numberOfLines={1}
