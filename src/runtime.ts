@@ -4,6 +4,7 @@ import {
 } from '@/auth/clientRegistry';
 import { createKeyedQueue, type KeyedQueue } from '@/lib/createKeyedQueue';
 import { createQueryCache, type QueryCache } from '@/query/queryCache';
+import { withCacheEviction } from '@/query/withCacheEviction';
 import type { Services } from '@/services/types';
 import { createStores, hydrateStores, type Stores } from '@/stores/stores';
 
@@ -22,7 +23,10 @@ export type Runtime = {
 const runtimes = new WeakMap<Services, Runtime>();
 
 function createRuntime(services: Services): Runtime {
-  const stores = createStores(services);
+  const stores = createStores({
+    ...services,
+    storage: withCacheEviction(services.storage),
+  });
   let hydration: Promise<void> | undefined;
   return {
     services,

@@ -5,7 +5,7 @@ import {
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { KeyValueStorage } from '@/services/types';
 
-const KEY_PREFIX = 'query';
+export const QUERY_KEY_PREFIX = 'query';
 // Change it when the shape of any cached data changes. Entries with another version are fetched again.
 const FORMAT_VERSION = '1';
 // Android's AsyncStorage cannot read an entry of more than about 2 MB.
@@ -42,7 +42,7 @@ function createPersisterStorage(
   storage: KeyValueStorage,
   keyPrefix: QueryKey,
 ): AsyncStorage {
-  const storagePrefix = `${KEY_PREFIX}-${hashKey(keyPrefix).slice(0, -1)}`;
+  const storagePrefix = `${QUERY_KEY_PREFIX}-${hashKey(keyPrefix).slice(0, -1)}`;
   return {
     getItem: key => storage.getItem(key),
     removeItem: key => storage.removeItem(key),
@@ -75,7 +75,7 @@ export function createQueryCache(
   ): ReturnType<typeof experimental_createQueryPersister<string>> {
     return experimental_createQueryPersister({
       storage: createPersisterStorage(storage, keyPrefix),
-      prefix: KEY_PREFIX,
+      prefix: QUERY_KEY_PREFIX,
       buster: FORMAT_VERSION,
       maxAge: Infinity,
     });
