@@ -15,7 +15,7 @@ export default defineConfig({
   use: {
     baseURL: previewUrl ?? STATIC_PREVIEW_URL,
     viewport: { width: 393, height: 852 },
-    actionTimeout: 20_000,
+    actionTimeout: 15_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,

@@ -67,7 +67,7 @@ export class FakeBackend {
 
     const response = { statusText: '', headers: {}, config };
     if (mode !== 'success') {
-      throw new AxiosError(
+      throw new AxiosError<unknown>(
         'Request failed',
         AxiosError.ERR_BAD_RESPONSE,
         config,

@@ -4,6 +4,8 @@ import { getScreenOptions } from '@/navigation/screenOptions';
 import { AppProviders } from '@/screens/shell/AppProviders';
 import { WidgetSync } from '@/widgets/WidgetSync';
 
+export { CrashScreen as ErrorBoundary } from '@/screens/shell/CrashScreen';
+
 // Back from a deep link leads to the tabs.
 export const unstable_settings = { anchor: '(tabs)' };
 

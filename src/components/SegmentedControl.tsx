@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string>({
           accessibilityHint={option.isLocked ? 'Requires Pro' : undefined}
           hitSlop={{ top: 3, bottom: 3 }}
           onPress={() => onChange(option.value)}
-          className="min-h-[38px] flex-1 flex-row items-center justify-center gap-1 px-1.5 active:opacity-60"
+          className="min-h-[38px] flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
         >
           {option.isLocked && <Icon icon={Lock} color="pro" size={12} />}
           <Text

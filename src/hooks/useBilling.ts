@@ -32,7 +32,6 @@ export function useEntitlementSync(): void {
       billingUpdates.subscribe(recheck),
       appState.subscribe(status => status === 'active' && recheck()),
     ];
-    recheck();
     return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
   }, [runtime]);
 }

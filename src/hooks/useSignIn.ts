@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { authorizeWithOauth } from '@/auth/authorizeWithOauth';
 import { saveCredential } from '@/auth/saveCredential';
@@ -9,6 +8,7 @@ import {
 } from '@/auth/verifyCredential';
 import { createBackendClient } from '@/backend/backendClient';
 import { useRuntime } from './useRuntime';
+import { useCredentials } from './useSession';
 import { useWrite } from './useWrite';
 
 export type VerificationStep = 'exchanging' | 'verifying' | 'saving';
@@ -24,11 +24,13 @@ type SignIn = {
   signIn: (input?: CredentialInput) => Promise<boolean>;
 };
 
-/** Returns a function that replaces every open screen with the zone list. */
+/** Returns a function that goes from a sign-in modal to the zone list. */
 export function useLeaveSignIn(): () => void {
-  const navigation = useNavigation();
-  return () =>
-    navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+  const isFirstSignIn = useCredentials().length === 0;
+  return () => {
+    // Welcome redirects by itself once a credential exists.
+    if (!isFirstSignIn) router.dismissTo('/');
+  };
 }
 
 export function useSignIn(

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as ScreenCapture from 'expo-screen-capture';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 import type { Services } from './types';
 
 // NetInfo's reachability probe polls a third-party address; the app contacts only Cloudflare and its own server.
@@ -13,11 +13,14 @@ export const nativeNetwork: Services['network'] = {
 
 export const nativeAppState: Services['appState'] = {
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', status =>
+    function reportStatus(status: AppStateStatus): void {
       listener(
         status === 'active' || status === 'background' ? status : 'inactive',
-      ),
-    );
+      );
+    }
+    const subscription = AppState.addEventListener('change', reportStatus);
+    // The stores can outlive a React root, so a new root needs the current status.
+    reportStatus(AppState.currentState);
     return () => subscription.remove();
   },
 };

@@ -78,6 +78,7 @@ export type Services = {
   biometrics: Biometrics;
   /** Reports whether the device has a connection. */
   network: { subscribe: Subscribe<boolean> };
+  /** Reports the current status at once, then each change. */
   appState: { subscribe: Subscribe<AppStatus> };
   clock: Clock;
   /** Hides the app's content in the system's app switcher. */

@@ -21,6 +21,7 @@ import { useRuntime, useStores } from '@/hooks/useRuntime';
 import { useClose } from '@/hooks/useSheets';
 import { useToast } from '@/hooks/useToast';
 import { getErrorMessage } from '@/lib/errors';
+import { useIsShortWindow } from '@/theme/layout';
 import { PlanPicker } from './PlanPicker';
 import { getPlanText } from './planText';
 import { ProBenefits } from './ProBenefits';
@@ -55,6 +56,7 @@ export function Paywall({ feature }: Props): ReactNode {
   const { services } = useRuntime();
   const headline = usePaywallHeadline(feature);
   const close = useClose();
+  const isShortWindow = useIsShortWindow();
   const {
     data: plans = [],
     error: plansError,
@@ -110,22 +112,8 @@ export function Paywall({ feature }: Props): ReactNode {
     </>
   );
 
-  return (
-    <ModalScreen footer={footer}>
-      <HeroCard logoSize={68} className="min-h-24 grow">
-        <View className="absolute right-2.5 top-2.5">
-          <IconButton icon={X} label="Close" onPress={close} />
-        </View>
-      </HeroCard>
-      <View className="gap-1">
-        <Text variant="section" color="pro">
-          Zonelight Pro
-        </Text>
-        <Text role="heading" variant="title">
-          {headline}
-        </Text>
-      </View>
-      <ProBenefits />
+  const planSection = (
+    <>
       {plan && (
         <PlanPicker
           plans={plans}
@@ -142,6 +130,34 @@ export function Paywall({ feature }: Props): ReactNode {
           actions={[{ label: 'Retry', onPress: refetchPlans }]}
         />
       )}
+    </>
+  );
+
+  if (isShortWindow) {
+    return (
+      <ModalScreen title={headline} subtitle="Zonelight Pro" footer={footer}>
+        {planSection}
+        <ProBenefits />
+      </ModalScreen>
+    );
+  }
+  return (
+    <ModalScreen footer={footer}>
+      <HeroCard logoSize={68} className="min-h-24 grow">
+        <View className="absolute right-2.5 top-2.5">
+          <IconButton icon={X} label="Close" onPress={close} />
+        </View>
+      </HeroCard>
+      <View className="gap-1">
+        <Text variant="section" color="pro">
+          Zonelight Pro
+        </Text>
+        <Text role="heading" variant="title">
+          {headline}
+        </Text>
+      </View>
+      <ProBenefits />
+      {planSection}
     </ModalScreen>
   );
 }

@@ -19,7 +19,7 @@ import { ColorSchemeContext, type ColorScheme } from '@/theme/colors';
 import { FONTS } from '@/theme/fonts';
 import palettes from '@/theme/palettes.json';
 import { AppServices } from './AppServices';
-import { StartupError } from './StartupError';
+import { CrashScreen } from './CrashScreen';
 
 type Props = { children: ReactNode };
 
@@ -86,7 +86,7 @@ export function AppProviders({ children }: Props): ReactNode {
             <KeyboardProvider>
               <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
               {hydration.status === 'failed' ? (
-                <StartupError onRetry={hydration.retry} />
+                <CrashScreen retry={hydration.retry} />
               ) : (
                 <AppServices>{children}</AppServices>
               )}

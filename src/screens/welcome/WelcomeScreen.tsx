@@ -4,7 +4,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Lock from 'lucide-react-native/icons/lock';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { HeroCard } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
@@ -12,9 +12,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
 import { useActiveCredential } from '@/hooks/useSession';
 import { SignInActions } from '@/modals/sign-in/SignInActions';
-
-// In a lower window, the hero card has no room for its labels.
-const FULL_HERO_MIN_HEIGHT = 700;
+import { useIsShortWindow } from '@/theme/layout';
 
 function HeroLabel({
   className,
@@ -37,7 +35,7 @@ function HeroLabel({
 }
 
 function WelcomeHero(): ReactNode {
-  if (useWindowDimensions().height < FULL_HERO_MIN_HEIGHT)
+  if (useIsShortWindow())
     return <HeroCard logoSize={64} className="min-h-24 grow" />;
   return (
     <HeroCard logoSize={96} className="max-h-[400px] min-h-64 grow">
