@@ -131,7 +131,9 @@ export function useAtRiskZoneIds(zones: Zone[]): Set<string> {
 
   if (!isPro) return new Set();
   const isAtRisk = ({ id }: Zone): boolean =>
-    severities ? isMediumOrHigher(severities[id]) : cachedIds.includes(id);
+    severities === null
+      ? cachedIds.includes(id)
+      : isMediumOrHigher(severities?.[id]);
   return new Set(zones.filter(isAtRisk).map(zone => zone.id));
 }
 

@@ -1,5 +1,5 @@
 import type { TextColor } from '@/components/Text';
-import { formatIdentifier } from './formatIdentifier';
+import { formatIdentifier } from '@/lib/formatIdentifier';
 
 type ActionStyle = { label: string; color: TextColor };
 

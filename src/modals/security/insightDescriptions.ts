@@ -1,5 +1,5 @@
 import type { SecurityInsight } from '@/cloudflare/insights';
-import { formatIdentifier } from './formatIdentifier';
+import { formatIdentifier } from '@/lib/formatIdentifier';
 
 export type InsightCategory =
   | 'dangling_record'

@@ -16,6 +16,7 @@ import { useInsights } from '@/hooks/useInsights';
 import { useIsPro } from '@/hooks/usePro';
 import { formatCount } from '@/lib/formatNumber';
 import { LockedReportNotice } from '@/modals/security/LockedReportNotice';
+import { getAccessibleData } from '@/query/accessibleData';
 import { IssueRow } from './IssueRow';
 import { SeverityCounts } from './SeverityCounts';
 
@@ -85,8 +86,8 @@ function ReportCard({
 export function AttackSurfaceSection({ zone }: Props): ReactNode {
   const insightsQuery = useInsights(zone.id);
   const isPro = useIsPro();
-  const issueCount = insightsQuery.data?.length ?? 0;
-  const hasCount = isPro && issueCount > 0 && !insightsQuery.error;
+  const issueCount = getAccessibleData(insightsQuery)?.length ?? 0;
+  const hasCount = isPro && issueCount > 0;
 
   return (
     <Section

@@ -28,7 +28,7 @@ export function QueryListScreen<Item>({
 }: Props<Item>): ReactNode {
   return (
     <Screen>
-      <View className="w-full max-w-[720px] flex-1 self-center">
+      <View className="w-full max-w-[640px] flex-1 self-center">
         <ScreenHeader title={title} subtitle={zone.displayName} />
         <CredentialGate>
           <OfflineBanner

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { hasErrorKind } from '@/cloudflare/errors';
 import { getCursor } from '@/cloudflare/eventFeed';
 import type { WafEvent } from '@/cloudflare/firewallEvents';
 import type { Zone } from '@/cloudflare/zones';
@@ -12,6 +11,7 @@ import { useFirewallEvents } from '@/hooks/useFirewallEvents';
 import { useInsights } from '@/hooks/useInsights';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 import { formatRelativeTime } from '@/lib/formatTime';
+import { getAccessibleData } from '@/query/accessibleData';
 import { AttackSurfaceSection } from './AttackSurfaceSection';
 import { EventFeedHeader } from './EventFeedHeader';
 import { EventRow } from './EventRow';
@@ -40,10 +40,9 @@ export function SecurityTab({ zone }: Props): ReactNode {
   const refreshScreen = useRefreshScreen(zone.id);
   const now = useCurrentTime(RELATIVE_TIME_INTERVAL_MS);
 
-  const isFeedVisible =
-    filters.isSearchValid &&
-    !hasErrorKind(feedQuery.error, 'missing_permission', 'plan_restricted');
-  const feed = isFeedVisible ? (feedQuery.data ?? []) : [];
+  const feed = filters.isSearchValid
+    ? (getAccessibleData(feedQuery) ?? [])
+    : [];
   const endCursor = getCursor(feed.at(-1));
 
   function renderPageLoader(cursor: WafEvent, text: string): ReactElement {
