@@ -57,6 +57,27 @@ describe('checkCertificates', () => {
     });
   });
 
+  it('names a host whose only certificate has expired', () => {
+    const expired = buildCertificate({
+      state: 'expired',
+      hosts: ['api.dev.example.com'],
+    });
+
+    expect(checkCertificates([buildCertificate(), expired]).text).toBe(
+      'No active certificate for api.dev.example.com',
+    );
+  });
+
+  it('ignores an expired certificate whose host a wildcard covers', () => {
+    const wildcard = buildCertificate({ hosts: ['*.example.com'] });
+    const expired = buildCertificate({
+      state: 'expired',
+      hosts: ['www.example.com'],
+    });
+
+    expect(checkCertificates([wildcard, expired]).level).toBe('ok');
+  });
+
   it('ignores an expiring certificate whose hosts another one covers', () => {
     const expiring = buildCertificate({ expiresOn: getExpiry(3) });
 

@@ -9,9 +9,9 @@ const PURGE_BATCH_SIZE = 100;
 /** The field of the request body. `files` holds URLs. */
 export type PurgeKind = 'files' | 'hosts' | 'tags' | 'prefixes';
 
-export type PurgeRequest = { kind: PurgeKind; entries: string[] };
+type PurgeRequest = { kind: PurgeKind; entries: string[] };
 
-export type PurgeOutcome = {
+type PurgeOutcome = {
   /** The entries whose purge Cloudflare did not confirm. */
   failedEntries: string[];
   lastError?: unknown;

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Code from 'lucide-react-native/icons/code';
-import { useEffect, useState } from 'react';
 import type { Zone } from '@/cloudflare/zones';
 import {
   DEVELOPMENT_MODE_SETTING,
   type DevelopmentModeSetting,
 } from '@/cloudflare/zoneSettings';
 import { formatTimeLeft } from '@/lib/formatTimeLeft';
+import { useCurrentTime } from './useCurrentTime';
 import { useConfirm } from './useSheets';
 import { useToast } from './useToast';
 import { useWrite } from './useWrite';
@@ -24,20 +24,6 @@ export type DevelopmentMode = {
   toggleMode: () => void;
 };
 
-/** Returns the epoch milliseconds of the latest tick. Ticks occur only while `isRunning`. */
-function useTickTime(isRunning: boolean): number {
-  const [tickTime, setTickTime] = useState(Date.now);
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    const interval = setInterval(
-      () => setTickTime(Date.now()),
-      COUNTDOWN_INTERVAL_MS,
-    );
-    return () => clearInterval(interval);
-  }, [isRunning]);
-  return tickTime;
-}
-
 export function useDevelopmentMode(zone: Zone): DevelopmentMode {
   const query = useZoneSetting(zone.id, DEVELOPMENT_MODE_SETTING);
   const { updateValue } = useZoneSettingRequests(
@@ -49,7 +35,11 @@ export function useDevelopmentMode(zone: Zone): DevelopmentMode {
 
   const wasOnWhenFetched = query.data?.isOn ?? false;
   const endsAt = query.data?.endsAt;
-  const now = Math.max(useTickTime(wasOnWhenFetched), query.dataUpdatedAt);
+  // `endsAt` dates from the last response, which can be newer than the last tick.
+  const now = Math.max(
+    useCurrentTime(COUNTDOWN_INTERVAL_MS),
+    query.dataUpdatedAt,
+  );
   const isOn = wasOnWhenFetched && (endsAt === undefined || endsAt > now);
 
   async function setMode(value: 'on' | 'off'): Promise<void> {

@@ -37,7 +37,7 @@ const SSL_MODE_OPTIONS = [
     description:
       'Encrypts only as far as Cloudflare. For servers without HTTPS.',
     consequence:
-      'Traffic to your server is no longer encrypted. If it redirects to HTTPS, your site stops loading.',
+      'Traffic to your server is not encrypted. If it redirects to HTTPS, your site stops loading.',
   },
   {
     mode: 'off',

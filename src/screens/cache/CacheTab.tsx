@@ -38,7 +38,7 @@ function PurgeEverythingCard({ zone }: Props): ReactNode {
             Seeing an old version?
           </Text>
           <Text color="muted" className="text-center">
-            Clear the cache to serve your latest files.
+            Purge to serve your latest files.
           </Text>
         </View>
         <Button

@@ -36,7 +36,7 @@ function InstructionRow({ zone }: Props): ReactNode {
     <Row
       leading={<IconTile icon={Hourglass} color="warning" />}
       title="Waiting for nameservers"
-      subtitle="At your registrar, replace the current nameservers with these. It can take up to 24 hours."
+      subtitle="Set these at your registrar, in place of the current ones. It can take a day."
     />
   );
 }

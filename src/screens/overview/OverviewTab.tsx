@@ -49,11 +49,15 @@ export function OverviewTab({ zone, onSelectTab }: Props): ReactNode {
           leading={
             <>
               {needsActivation && <ActivationCard zone={zone} />}
-              <ServerErrorCard zone={zone} />
-              <TrafficSummaryCard
-                zone={zone}
-                onPress={() => onSelectTab('analytics')}
-              />
+              {zone.status !== 'pending' && (
+                <>
+                  <ServerErrorCard zone={zone} />
+                  <TrafficSummaryCard
+                    zone={zone}
+                    onPress={() => onSelectTab('analytics')}
+                  />
+                </>
+              )}
               <QuickActions
                 underAttackMode={underAttackMode}
                 developmentMode={developmentMode}

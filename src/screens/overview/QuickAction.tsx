@@ -36,7 +36,7 @@ export function QuickAction({
       disabled={isDisabled || isPending}
       onPress={onPress}
       className={clsx(
-        'flex-1 items-center gap-1.5 rounded-card border px-1 py-2.5 active:opacity-60',
+        'flex-1 items-center gap-1.5 rounded-card border px-0.5 py-2.5 active:opacity-60',
         isDisabled && 'opacity-50',
       )}
       style={{

@@ -1,9 +1,11 @@
 import Code from 'lucide-react-native/icons/code';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasErrorKind } from '@/cloudflare/errors';
+import { Banner } from '@/components/Banner';
 import { QueryError } from '@/components/QueryError';
 import type { DevelopmentMode } from '@/hooks/useDevelopmentMode';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -23,8 +25,8 @@ export function QuickActions({
 }: Props): ReactNode {
   const isOffline = useIsOffline();
   const error = underAttackMode.query.error ?? developmentMode.query.error;
-  const areModesDisabled =
-    isOffline || hasErrorKind(error, 'missing_permission');
+  const lacksPermission = hasErrorKind(error, 'missing_permission');
+  const areModesDisabled = isOffline || lacksPermission;
   const refetchModes = (): Promise<unknown> =>
     Promise.all([
       underAttackMode.query.refetch(),
@@ -60,8 +62,15 @@ export function QuickActions({
           onPress={developmentMode.toggleMode}
         />
       </View>
-      {error && !isOffline && (
+      {error && lacksPermission && (
         <QueryError error={error} onRetry={refetchModes} />
+      )}
+      {error && !areModesDisabled && (
+        <Banner
+          icon={TriangleAlert}
+          text="Couldn’t check which modes are on"
+          action={{ label: 'Retry', onPress: refetchModes }}
+        />
       )}
     </>
   );

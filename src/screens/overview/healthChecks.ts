@@ -3,6 +3,7 @@ import type { Certificate, CertificateState } from '@/cloudflare/certificates';
 import type { Dnssec } from '@/cloudflare/dnssec';
 import type { ZoneStatus } from '@/cloudflare/zones';
 import type { SslMode } from '@/cloudflare/zoneSettings';
+import { toDisplayName } from '@/lib/domainNames';
 import { describeExpiry } from '@/modals/ssl/sslLabels';
 
 // Cloudflare starts renewing a 90-day certificate 30 days before its expiry.
@@ -70,13 +71,36 @@ function findFirstHostExpiry(certificates: Certificate[]): string | undefined {
   return [...expiryByHost.values()].sort()[0];
 }
 
+/** Returns a host of a failed or expired certificate that no active certificate covers. */
+function findUncoveredHost(certificates: Certificate[]): string | undefined {
+  const getHosts = (...states: CertificateState[]): string[] =>
+    certificates
+      .filter(({ state }) => states.includes(state))
+      .flatMap(({ hosts }) => hosts);
+  const activeHosts = new Set(getHosts('active'));
+  return getHosts('failed', 'expired').find(host => {
+    const wildcardHost = host.replace(/^[^.]+/, '*');
+    return !activeHosts.has(host) && !activeHosts.has(wildcardHost);
+  });
+}
+
 /** `certificates` must be in the order of `listCertificates`. */
 export function checkCertificates(certificates: Certificate[]): HealthCheck {
   const [mainCertificate] = certificates;
   if (!mainCertificate) return NO_CERTIFICATE;
-  const expiresOn = findFirstHostExpiry(certificates);
-  if (expiresOn === undefined) return CERTIFICATE_CHECKS[mainCertificate.state];
+  if (mainCertificate.state !== 'active')
+    return CERTIFICATE_CHECKS[mainCertificate.state];
 
+  const uncoveredHost = findUncoveredHost(certificates);
+  if (uncoveredHost !== undefined) {
+    return {
+      level: 'danger',
+      text: `No active certificate for ${toDisplayName(uncoveredHost)}`,
+    };
+  }
+
+  const expiresOn = findFirstHostExpiry(certificates);
+  if (expiresOn === undefined) return CERTIFICATE_CHECKS.active;
   const remainingDays = dayjs(expiresOn).diff(dayjs(), 'day', true);
   if (remainingDays < 0) return CERTIFICATE_CHECKS.expired;
   const expiryText = describeExpiry(expiresOn);
