@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 const WEIGHT_CLASSES = {
   normal: 'font-normal',
@@ -66,12 +66,13 @@ export function Text({
         COLOR_CLASSES[color],
         className,
       )}
-      style={[
+      // NativeWind appends its classes to a style array in place, which React Compiler then reuses.
+      style={StyleSheet.flatten([
         isTabular && { fontVariant: ['tabular-nums'] },
         // JetBrains Mono would otherwise merge characters such as "::" and "//" in addresses.
         fontWeight === 'mono' && { fontVariant: ['no-contextual'] },
         style,
-      ]}
+      ])}
       {...props}
     />
   );

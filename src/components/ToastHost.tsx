@@ -64,7 +64,7 @@ export function ToastHost({ isInSheet }: Props): ReactNode {
       >
         <View className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-border bg-surface-elevated px-3.5 py-2.5">
           <Icon {...TOAST_ICONS[toast.kind]} />
-          <Text role="status" weight="semibold" className="flex-1">
+          <Text role="status" weight="semibold" className="min-w-0 flex-1">
             {toast.message}
           </Text>
           {action && (

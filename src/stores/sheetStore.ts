@@ -14,7 +14,7 @@ export type Confirmation = {
   isDestructive?: boolean;
   /** Set for an action that sends nothing to Cloudflare. */
   isAvailableOffline?: boolean;
-  /** The sheet shows progress until the result settles, then closes. It reports its own errors. */
+  /** The sheet shows progress, then closes. If this throws, it shows a toast and stays open for a retry. */
   onConfirm?: () => unknown;
   /** Runs once the confirmed sheet has been closed, unless `onConfirm` gave false. Use it to navigate. */
   onClosed?: () => void;
