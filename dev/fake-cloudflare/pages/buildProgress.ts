@@ -67,9 +67,24 @@ export function getStages(deployment: FakeDeployment): WireStage[] {
   return stages;
 }
 
+function getLogLines(
+  { cacheEntryCount = 0 }: FakeDeployment,
+  { name, status }: WireStage,
+): string[] {
+  if (name === 'initialize' && status === 'success')
+    return Array.from(
+      { length: cacheEntryCount },
+      (_, index) => `Restored cache entry ${index + 1}`,
+    );
+  return LOG_LINES[name]?.[status] ?? [];
+}
+
 export function getLogEntries(deployment: FakeDeployment): object[] {
-  return getStages(deployment).flatMap(({ name, status, started_on }) =>
-    (LOG_LINES[name]?.[status] ?? []).map(line => ({ ts: started_on, line })),
+  return getStages(deployment).flatMap(stage =>
+    getLogLines(deployment, stage).map(line => ({
+      ts: stage.started_on,
+      line,
+    })),
   );
 }
 

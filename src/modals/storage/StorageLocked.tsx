@@ -10,7 +10,7 @@ export function StorageLocked(): ReactNode {
     <EmptyState
       illustration={<LockIllustration />}
       title="Storage needs Pro"
-      message="See your R2 buckets, D1 databases and KV namespaces, and how much each one holds."
+      message="See your R2 buckets, D1 databases and KV namespaces, with their sizes."
     >
       <Button label="See Pro plans" onPress={() => openPaywall('storage')} />
     </EmptyState>
