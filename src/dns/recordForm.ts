@@ -75,7 +75,7 @@ export function convertFormValues(
   );
 }
 
-export function parseTtl(text: string): ParseResult<number> {
+function parseTtl(text: string): ParseResult<number> {
   const ttl = /^\d+$/.test(text.trim()) ? Number(text) : 0;
   return ttl === AUTO_TTL || (ttl >= MIN_TTL && ttl <= MAX_TTL)
     ? acceptValue(ttl)

@@ -1,9 +1,10 @@
+import { groupBy } from '@/lib/collections';
 import { isSpfRecord } from '../spf';
 import type { DnsRecord } from '../types';
 import { describeMail } from './describeMail';
 import { buildTxtCreation } from './fixes';
 import type { DnsFinding } from './types';
-import { hasType, type ZoneIndex } from './zoneIndex';
+import type { ZoneIndex } from './zoneIndex';
 
 const DMARC_PREFIX = '_dmarc.';
 // RFC 7489 makes only the version's value case-sensitive.
@@ -60,10 +61,11 @@ function findDmarcError(txtRecords: DnsRecord[]): string | undefined {
 
 /** Offers no fix: repairing the record could activate a `p=reject` that has never been in force. */
 export function findMalformedDmarc(zone: ZoneIndex): DnsFinding[] {
-  return Array.from(zone.recordsByName).flatMap(
-    ([name, records]): DnsFinding | [] => {
-      if (!name.startsWith(DMARC_PREFIX) || !hasType(records, 'TXT')) return [];
-      const txtRecords = records.filter(record => record.type === 'TXT');
+  const dmarcRecords = zone
+    .getRecordsOfType('TXT')
+    .filter(record => record.name.startsWith(DMARC_PREFIX));
+  return Array.from(groupBy(dmarcRecords, record => record.name)).flatMap(
+    ([name, txtRecords]): DnsFinding | [] => {
       const error = findDmarcError(txtRecords);
       if (!error) return [];
       return {
@@ -82,7 +84,7 @@ export function findMalformedDmarc(zone: ZoneIndex): DnsFinding[] {
 export function findMissingDmarc(zone: ZoneIndex): DnsFinding[] {
   // A CNAME or delegation hands the policy to a DMARC service.
   const hasPolicy = (name: string): boolean =>
-    hasType(zone.recordsByName.get(DMARC_PREFIX + name), 'TXT', 'CNAME', 'NS');
+    zone.hasRecord(DMARC_PREFIX + name, ['TXT', 'CNAME', 'NS']);
   const hasUnprotectedMail =
     !hasPolicy(zone.name) &&
     zone.records.some(

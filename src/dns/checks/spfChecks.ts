@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/collections';
 import { isSpfRecord } from '../spf';
 import type { DnsRecord } from '../types';
 import { describeMail } from './describeMail';
@@ -8,12 +9,15 @@ import {
   splitSpfPolicy,
 } from './fixes';
 import type { DnsFinding, DnsFix } from './types';
-import { hasType, type ZoneIndex } from './zoneIndex';
+import type { ZoneIndex } from './zoneIndex';
 
 export function findMultipleSpf(zone: ZoneIndex): DnsFinding[] {
-  return Array.from(zone.recordsByName).flatMap(
-    ([name, records]): DnsFinding | [] => {
-      const spfRecords = records.filter(isSpfRecord);
+  const spfRecordsByName = groupBy(
+    zone.records.filter(isSpfRecord),
+    record => record.name,
+  );
+  return Array.from(spfRecordsByName).flatMap(
+    ([name, spfRecords]): DnsFinding | [] => {
       if (spfRecords.length < 2) return [];
       return {
         id: `multiple_spf:${name}`,
@@ -65,13 +69,18 @@ function buildInitialSpf(name: string, mxRecords: DnsRecord[]): DnsFix {
 }
 
 export function findMissingSpf(zone: ZoneIndex): DnsFinding[] {
-  return Array.from(zone.recordsByName).flatMap(
-    ([name, records]): DnsFinding | [] => {
-      const mxRecords = records.filter(record => record.type === 'MX');
+  const spfNames = new Set(
+    zone.records.filter(isSpfRecord).map(record => record.name),
+  );
+  const mxRecordsByName = groupBy(
+    zone.getRecordsOfType('MX'),
+    record => record.name,
+  );
+  return Array.from(mxRecordsByName).flatMap(
+    ([name, mxRecords]): DnsFinding | [] => {
       // Below the apex, a CNAME hands TXT queries to its target.
-      const isAlias = name !== zone.name && hasType(records, 'CNAME');
-      if (mxRecords.length === 0 || isAlias || records.some(isSpfRecord))
-        return [];
+      const isAlias = name !== zone.name && zone.hasRecord(name, ['CNAME']);
+      if (isAlias || spfNames.has(name)) return [];
       return {
         id: `missing_spf:${name}`,
         kind: 'missing_spf',

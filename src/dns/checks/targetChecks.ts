@@ -27,7 +27,7 @@ function isTargetMissing(
   const targetRecords = zone.findRecords(targetName);
   if (!targetRecords) return false;
   return TYPES_NEEDING_ADDRESS.includes(type)
-    ? !hasType(targetRecords, 'A', 'AAAA', 'CNAME')
+    ? !hasType(targetRecords, ['A', 'AAAA', 'CNAME'])
     : targetRecords.length === 0;
 }
 
@@ -78,7 +78,7 @@ function buildMxRetarget(
 }
 
 export function findMxAliases(zone: ZoneIndex): DnsFinding[] {
-  const mxRecords = zone.records.filter(record => record.type === 'MX');
+  const mxRecords = zone.getRecordsOfType('MX');
   const mxIdentities = new Set(mxRecords.map(getRecordIdentity));
   return mxRecords.flatMap((record): DnsFinding | [] => {
     const alias = findTargetAlias(zone, record);
@@ -117,9 +117,7 @@ function findCycle(
 }
 
 export function findCnameLoops(zone: ZoneIndex): DnsFinding[] {
-  const aliases = new Set(
-    zone.records.filter(record => record.type === 'CNAME'),
-  );
+  const aliases = new Set(zone.getRecordsOfType('CNAME'));
   const visitedRecords = new Set<DnsRecord>();
   return Array.from(aliases).flatMap((alias): DnsFinding | [] => {
     const records = findCycle(zone, alias, visitedRecords).filter(record =>

@@ -9,8 +9,10 @@ const REFERRING_SPF_TERMS = ['include', 'redirect'];
 
 /** The checked zone, with lookups that also cover the related zones. */
 export type ZoneIndex = ZoneRecords & {
-  recordsByName: Map<string, DnsRecord[]>;
+  getRecordsOfType: (type: string) => DnsRecord[];
   isApex: (name: string) => boolean;
+  /** Tests whether the checked zone itself has a record of one of `types` at `name`. */
+  hasRecord: (name: string, types: string[]) => boolean;
   /**
    * Returns one record of each type that `name` has, or undefined when that is unknown:
    * no indexed zone holds `name`, or a wildcard or delegation may answer.
@@ -20,9 +22,10 @@ export type ZoneIndex = ZoneRecords & {
 
 /** Returns `name` and all its ancestors, longest first. */
 function getNameChain(name: string): string[] {
-  return name
-    .split('.')
-    .map((_label, index, labels) => labels.slice(index).join('.'));
+  const dotIndex = name.indexOf('.');
+  return dotIndex === -1
+    ? [name]
+    : [name, ...getNameChain(name.slice(dotIndex + 1))];
 }
 
 /** Returns the most specific zone that contains `name`. */
@@ -49,60 +52,65 @@ export function getRequiredNames(record: DnsRecord): string[] {
   return targetName === undefined || targetName === '.' ? [] : [targetName];
 }
 
-export function hasType(
-  records: DnsRecord[] | undefined,
-  ...types: string[]
-): boolean {
-  return records?.some(record => types.includes(record.type)) ?? false;
+export function hasType(records: DnsRecord[], types: string[]): boolean {
+  return records.some(record => types.includes(record.type));
 }
 
-/** Keeps one record of each type per name, so that a lookup costs the same however many records the name has. */
-function indexNames({ name, records }: ZoneRecords): {
-  recordsByName: Map<string, DnsRecord[]>;
-  delegatedNames: Set<string>;
-} {
-  const recordsByName = new Map<string, DnsRecord[]>();
-  const delegatedNames = new Set<string>();
+/** The lookup returns one record of each type, so that its cost does not grow with the records of a name. */
+function createNameLookup(records: DnsRecord[]): (name: string) => DnsRecord[] {
+  const mapsByType = new Map<string, Map<string, DnsRecord>>();
   for (const record of records) {
-    const nameRecords = recordsByName.get(record.name) ?? [];
-    if (!hasType(nameRecords, record.type))
-      recordsByName.set(record.name, [...nameRecords, record]);
-    if (record.type === 'NS' && record.name !== name)
-      delegatedNames.add(record.name);
+    const recordsByName =
+      mapsByType.get(record.type) ?? new Map<string, DnsRecord>();
+    mapsByType.set(record.type, recordsByName.set(record.name, record));
   }
-  return { recordsByName, delegatedNames };
+  const maps = [...mapsByType.values()];
+  return name =>
+    maps
+      .map(recordsByName => recordsByName.get(name))
+      .filter(record => record !== undefined);
 }
 
 export function createZoneIndex(
   zone: ZoneRecords,
   relatedZones: ZoneRecords[],
 ): ZoneIndex {
-  const namesByZone = new Map(
-    [...relatedZones, zone].map(heldZone => [
-      heldZone.name,
-      indexNames(heldZone),
+  const recordsByType = groupBy(zone.records, record => record.type);
+  const zonesByName = new Map(
+    [...relatedZones, zone].map(({ name, records }) => [
+      name,
+      {
+        lookUpName: createNameLookup(records),
+        delegatedNames: new Set(
+          records
+            .filter(record => record.type === 'NS' && record.name !== name)
+            .map(record => record.name),
+        ),
+      },
     ]),
   );
 
   function findRecords(name: string): DnsRecord[] | undefined {
-    const names = findEnclosingZone(name, namesByZone);
-    if (!names) return undefined;
+    const enclosingZone = findEnclosingZone(name, zonesByName);
+    if (!enclosingZone) return undefined;
+    const { lookUpName, delegatedNames } = enclosingZone;
     const chain = getNameChain(name);
-    if (chain.some(ancestor => names.delegatedNames.has(ancestor)))
-      return undefined;
+    if (chain.some(ancestor => delegatedNames.has(ancestor))) return undefined;
 
-    const records = names.recordsByName.get(name);
-    if (records) return records;
+    const records = lookUpName(name);
+    if (records.length > 0) return records;
     const hasWildcard = chain
       .slice(1)
-      .some(ancestor => names.recordsByName.has(`*.${ancestor}`));
+      .some(ancestor => lookUpName(`*.${ancestor}`).length > 0);
     return hasWildcard ? undefined : [];
   }
 
   return {
     ...zone,
-    recordsByName: groupBy(zone.records, record => record.name),
-    isApex: name => namesByZone.has(name),
+    getRecordsOfType: type => recordsByType.get(type) ?? [],
+    isApex: name => zonesByName.has(name),
+    hasRecord: (name, types) =>
+      hasType(zonesByName.get(zone.name)?.lookUpName(name) ?? [], types),
     findRecords,
   };
 }

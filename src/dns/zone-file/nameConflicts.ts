@@ -27,7 +27,7 @@ export function createNameRegistry(
   keptRecords: DnsRecord[],
   zoneName: string,
 ): NameRegistry {
-  const typesByName = new Map<string, Set<string>>();
+  const namesByType = new Map<string, Set<string>>();
   const managedKeys = new Set(
     keptRecords.filter(record => record.isReadOnly).map(getOwnershipKey),
   );
@@ -36,18 +36,20 @@ export function createNameRegistry(
   function addRecord({ type, name }: DnsRecordInput): void {
     const isApexNameserver = type === 'NS' && name === zoneName;
     if (!isApexNameserver)
-      typesByName.set(
-        name,
-        (typesByName.get(name) ?? new Set<string>()).add(type),
+      namesByType.set(
+        type,
+        (namesByType.get(type) ?? new Set<string>()).add(name),
       );
   }
 
   function findConflict(record: DnsRecordInput): string | undefined {
     if (managedKeys.has(getOwnershipKey(record))) return MANAGED_RECORD_MESSAGE;
-    const otherType = Array.from(typesByName.get(record.name) ?? []).find(
-      type =>
-        excludesType(type, record.type) || excludesType(record.type, type),
-    );
+    const otherType = Array.from(namesByType.keys())
+      .filter(
+        type =>
+          excludesType(type, record.type) || excludesType(record.type, type),
+      )
+      .find(type => namesByType.get(type)?.has(record.name));
     return (
       otherType &&
       `This ${record.type} record can’t share its name with the ${otherType} record there.`

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
@@ -43,37 +44,39 @@ export function DnsChecksScreen({ zone }: Props): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="DNS issues" subtitle={zone.displayName} />
-      <OfflineBanner
-        updatedAt={recordsQuery.dataUpdatedAt}
-        className="mx-4 mt-3"
-      />
-      <QueryState
-        isFullScreen
-        query={recordsQuery}
-        skeleton={<SkeletonRows rowCount={5} />}
-      >
-        {() =>
-          findings.length === 0 ? (
-            <ScreenScrollView onRefresh={refreshScreen}>
-              <EmptyState
-                illustration={<ChecklistIllustration />}
-                title="No DNS issues"
-                message="This domain’s records passed every check."
+      <View className="w-full max-w-[640px] flex-1 self-center">
+        <ScreenHeader title="DNS issues" subtitle={zone.displayName} />
+        <OfflineBanner
+          updatedAt={recordsQuery.dataUpdatedAt}
+          className="mx-4 mt-3"
+        />
+        <QueryState
+          isFullScreen
+          query={recordsQuery}
+          skeleton={<SkeletonRows rowCount={5} />}
+        >
+          {() =>
+            findings.length === 0 ? (
+              <ScreenScrollView onRefresh={refreshScreen}>
+                <EmptyState
+                  illustration={<ChecklistIllustration />}
+                  title="No DNS issues"
+                  message="This domain’s records passed every check."
+                />
+              </ScreenScrollView>
+            ) : (
+              <CardList
+                sections={sections}
+                getItemKey={finding => finding.id}
+                renderItem={finding => (
+                  <FindingRow zoneId={zone.id} finding={finding} />
+                )}
+                onRefresh={refreshScreen}
               />
-            </ScreenScrollView>
-          ) : (
-            <CardList
-              sections={sections}
-              getItemKey={finding => finding.id}
-              renderItem={finding => (
-                <FindingRow zoneId={zone.id} finding={finding} />
-              )}
-              onRefresh={refreshScreen}
-            />
-          )
-        }
-      </QueryState>
+            )
+          }
+        </QueryState>
+      </View>
     </Screen>
   );
 }
