@@ -29,7 +29,7 @@ describe('the request', () => {
     expect(getBatchBodies()).toEqual([
       {
         deletes: [],
-        patches: [{ id: before.id, content: '192.0.2.1' }],
+        patches: [{ id: before.id, type: 'A', content: '192.0.2.1' }],
         posts: [],
       },
     ]);

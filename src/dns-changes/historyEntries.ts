@@ -1,7 +1,7 @@
 import { compareStrings, groupBy } from '@/lib/collections';
 import type { HistoryBatch, HistoryOperation } from '@/stores/dnsHistoryStore';
 
-export type HistoryStatus =
+type HistoryStatus =
   | 'applied'
   | 'partly_applied'
   | 'failed'

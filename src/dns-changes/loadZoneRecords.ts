@@ -16,8 +16,8 @@ import { assertZoneUnlocked } from './zoneAccess';
 /** Older records are stale. By then, the requests that loaded them have left the budget. */
 export const RECORDS_MAX_AGE_MS = RATE_LIMIT_WINDOW_MS;
 
-// The client allows 10 reads at a time. Two stay free for whatever the user opens meanwhile.
-const MAX_CONCURRENT_ZONES = 8;
+// The client's own limit. Queuing no more than that lets a screen's read go next.
+const MAX_CONCURRENT_ZONES = 10;
 const MAX_CONSECUTIVE_FAILURES = 8;
 
 /** A zone whose records, or a credential whose zone list, could not be loaded. */

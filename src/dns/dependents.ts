@@ -113,6 +113,6 @@ export function describeCacheTime(changes: RecordChange[]): string | undefined {
     0,
   );
   return seconds > 0
-    ? `Some visitors may get the old value for up to ${formatDuration(seconds)}.`
+    ? `The old value may stay cached for up to ${formatDuration(seconds)}.`
     : undefined;
 }

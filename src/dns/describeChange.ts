@@ -11,7 +11,7 @@ import type { DnsRecordInput, RecordChange } from './types';
 
 export type DiffLine = { kind: 'removed' | 'added'; text: string };
 
-export type DiffSegment = {
+type DiffSegment = {
   kind: DiffLine['kind'] | 'unchanged';
   text: string;
 };

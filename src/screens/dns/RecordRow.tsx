@@ -39,9 +39,8 @@ export const RecordRow = memo(function RecordRow({
   const description = [
     `${record.type} record ${name}`,
     value,
-    `TTL ${ttl}`,
+    record.isReadOnly ? 'managed' : `${ttl} TTL`,
     record.proxied && 'proxied',
-    record.isReadOnly && 'managed',
   ];
 
   return (
