@@ -31,7 +31,7 @@ test('purging everything takes three taps from the zone list', async ({
 test('a purged list of URLs closes its form', async ({ app, page }) => {
   await app.openZone('atlas-docs.example', 'cache');
 
-  await app.pressButton('Purge by URLs');
+  await app.pressButton(/^URLs/);
   await app.fillField(
     'URLs to purge',
     'atlas-docs.example/a\natlas-docs.example/b',

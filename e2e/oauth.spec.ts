@@ -1,28 +1,8 @@
-import type { Page } from '@playwright/test';
-import { startServer } from '@dev/server/startServer';
 import { TEST_LOGINS } from '@dev/testLogins';
-import { test as base, expect } from './support/test';
+import { answerConsentPage, expect, test } from './support/serverTest';
 
 const USER_EMAIL = TEST_LOGINS.globalKey.email;
 const ZONE_NAME = 'alpine-notes.example';
-
-const test = base.extend<{ serverUrl: string }>({
-  async serverUrl({ cloudflare, baseURL }, provide) {
-    const server = await startServer({
-      cloudflareOrigin: cloudflare.origin,
-      previewOrigin: baseURL,
-    });
-    await provide(server.url);
-    await server.stop();
-  },
-});
-
-async function answerConsentPage(page: Page, buttonName: string) {
-  const popupPromise = page.waitForEvent('popup');
-  await page.getByRole('button', { name: 'Sign in with Cloudflare' }).click();
-  const popup = await popupPromise;
-  await popup.getByRole('button', { name: buttonName }).click();
-}
 
 test.beforeEach(async ({ app, serverUrl }) => {
   await app.open('/', { logins: [], isPro: false, serverUrl });

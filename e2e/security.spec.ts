@@ -20,14 +20,16 @@ async function scrollList(page: Page, deltaY: number) {
 test('acceptance 9: the Block filter lists only block events for a Pro user', async ({
   app,
 }) => {
-  const otherEvents = app.getButton(/^(?!Block ).* event: /);
+  const otherEvents = app.getButton(/^Firewall event: (?!.*, Block, )/);
   await app.openZone(EVENT_ZONE_NAME, 'security');
   await app.chooseOption('Log');
   await expect(otherEvents.first()).toBeVisible();
 
   await app.chooseOption('Block');
 
-  await expect(app.getButton(/^Block event: /).first()).toBeVisible();
+  await expect(
+    app.getButton(/^Firewall event: .*, Block, /).first(),
+  ).toBeVisible();
   await expect(otherEvents).toHaveCount(0);
 });
 

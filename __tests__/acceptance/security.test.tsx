@@ -18,7 +18,7 @@ it('acceptance 9: the Block filter lists only block events for a Pro user', asyn
 
   await pressByRole('radio', 'Block');
 
-  expect(await findEventRows(/^Block event: /)).toHaveLength(2);
+  expect(await findEventRows(/^Firewall event: .*, Block, /)).toHaveLength(2);
   expect(screen.getAllByRole('button', { name: EVENT_ROW_NAME })).toHaveLength(
     2,
   );

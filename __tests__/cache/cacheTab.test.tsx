@@ -14,7 +14,7 @@ const URLS = Array.from(
 
 async function enterUrls(text: string) {
   await renderZone('kiln.example', 'cache');
-  await pressButton('Purge by URLs');
+  await pressButton(/^URLs/);
   await fillField('URLs to purge', text);
 }
 

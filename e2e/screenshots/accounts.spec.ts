@@ -63,7 +63,7 @@ test('OAuth states', async ({ app, page, capture }) => {
 
 test('accounts', async ({ app, page, capture }) => {
   await app.open('/', { logins: ['agency', 'globalKey'] });
-  await app.pressButton(/Current: Northwind/);
+  await app.pressButton('Northwind Switch account');
   await capture('account-switcher');
   await app.pressButton('Add account');
   await capture('account-add');

@@ -39,7 +39,7 @@ test('custom purge', async ({ app, page, capture }) => {
     count: 1,
   });
   await app.openZone('northwind.example', 'cache');
-  await app.pressButton('Purge by URLs');
+  await app.pressButton(/^URLs/);
   await capture('purge-form');
 
   await app.fillField(
@@ -60,7 +60,7 @@ test('custom purge', async ({ app, page, capture }) => {
 test('custom purge in progress', async ({ app, page, capture }) => {
   app.addFault({ kind: 'no_response', path: '/purge_cache', skipCount: 1 });
   await app.openZone('northwind.example', 'cache');
-  await app.pressButton('Purge by URLs');
+  await app.pressButton(/^URLs/);
   await app.fillField('URLs to purge', URL_LIST);
   await app.pressButton('Purge 250 URLs');
   await app.pressButton('Purge');
@@ -76,7 +76,7 @@ for (const deviceName of ['small', 'tablet', 'desktop'] as const) {
       await app.openZone('northwind.example', 'cache');
       await capture('cache');
 
-      await app.pressButton('Purge by URLs');
+      await app.pressButton(/^URLs/);
       await capture('purge-form');
     });
   });

@@ -7,10 +7,46 @@ import { FAKE_BACKEND_URL } from '@dev/fakes/FakeBackend';
 
 /** Drives the preview against this test's own fake Cloudflare. */
 export class AppDriver {
+  private openRequestCount = 0;
+
   constructor(
     private readonly page: Page,
     private readonly cloudflare: FakeCloudflare,
-  ) {}
+  ) {
+    page.on('request', () => (this.openRequestCount += 1));
+    page.on('requestfinished', () => (this.openRequestCount -= 1));
+    page.on('requestfailed', () => (this.openRequestCount -= 1));
+  }
+
+  private waitForPaint(): Promise<unknown> {
+    return this.page.evaluate(
+      () =>
+        new Promise(resolve =>
+          requestAnimationFrame(() =>
+            requestIdleCallback(resolve, { timeout: 2000 }),
+          ),
+        ),
+    );
+  }
+
+  /** Waits until the screen has no skeleton and no open request. */
+  async waitUntilLoaded(): Promise<void> {
+    await expect(this.page.getByRole('heading').first()).toBeVisible();
+    await this.waitForPaint();
+    await expect(
+      this.page.getByRole('progressbar', { name: 'Loading', exact: true }),
+    ).toHaveCount(0);
+    await expect.poll(() => this.openRequestCount).toBe(0);
+  }
+
+  async setColorScheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await this.page.emulateMedia({ colorScheme });
+    await this.waitForPaint();
+  }
+
+  selectTab(name: string): Promise<void> {
+    return this.page.getByRole('tab', { name }).click();
+  }
 
   /** Starts the app at `url`. By default the agency login is saved, with Pro. */
   async open(url = '/', options: LaunchOptions = {}): Promise<void> {

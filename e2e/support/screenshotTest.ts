@@ -45,39 +45,18 @@ async function emulateDevice(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-function waitForPaint(page: Page): Promise<unknown> {
-  return page.evaluate(
-    () =>
-      new Promise(resolve =>
-        requestAnimationFrame(() =>
-          requestIdleCallback(resolve, { timeout: 2000 }),
-        ),
-      ),
-  );
-}
-
 /** Choose another device with `test.use({ deviceName: 'tablet' })`. */
 export const test = base.extend<{ deviceName: DeviceName; capture: Capture }>({
   deviceName: ['phone', { option: true }],
-  async capture({ page, deviceName }, provide) {
+  async capture({ app, page, deviceName }, provide) {
     await emulateDevice(page, deviceName);
-    let openRequestCount = 0;
-    page.on('request', () => (openRequestCount += 1));
-    page.on('requestfinished', () => (openRequestCount -= 1));
-    page.on('requestfailed', () => (openRequestCount -= 1));
-
     await provide(async (name, { isLoading = false } = {}) => {
-      await expect(page.getByRole('heading').first()).toBeVisible();
-      await waitForPaint(page);
-      if (!isLoading) {
-        await expect(
-          page.getByRole('progressbar', { name: 'Loading', exact: true }),
-        ).toHaveCount(0);
-        await expect.poll(() => openRequestCount).toBe(0);
-      }
+      if (isLoading)
+        await expect(page.getByRole('heading').first()).toBeVisible();
+      else await app.waitUntilLoaded();
+
       for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await waitForPaint(page);
+        await app.setColorScheme(colorScheme);
         await page.screenshot({
           path: `screenshots/${deviceName}/${name}-${colorScheme}.png`,
           animations: 'disabled',

@@ -31,18 +31,12 @@ export function HeroCard({ logoSize, className, children }: Props): ReactNode {
       )}
     >
       <View
-        className="bg-primary/15"
-        style={[
-          getCircleStyle(logoSize * 2.8),
-          { top: -logoSize * 1.35, right: -logoSize * 1.15 },
-        ]}
+        className="absolute right-0 top-0 rounded-bl-full bg-primary/15"
+        style={{ width: logoSize * 1.5, height: logoSize * 1.5 }}
       />
       <View
-        className="bg-pro/15"
-        style={[
-          getCircleStyle(logoSize * 2.3),
-          { bottom: -logoSize * 1.25, left: -logoSize * 0.9 },
-        ]}
+        className="absolute bottom-0 left-0 rounded-tr-full bg-pro/15"
+        style={{ width: logoSize * 1.15, height: logoSize * 1.15 }}
       />
       {RINGS.map(({ scale, opacity }) => (
         <View

@@ -60,7 +60,7 @@ function CustomPurgeCard({ zone }: Props): ReactNode {
         return (
           <Row
             key={kind}
-            aria-label={`Purge by ${label}`}
+            accessibilityHint="Opens the purge form"
             accessibilityHint={summary}
             leading={<IconTile icon={icon} />}
             title={label}

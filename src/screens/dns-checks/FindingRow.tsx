@@ -14,8 +14,6 @@ export const FindingRow = memo(function FindingRow({
 }: Props): ReactNode {
   return (
     <Row
-      aria-label={`${finding.title}, ${finding.summary}`}
-      accessibilityHint={finding.fix && 'Has a suggested fix'}
       leading={<FindingTile finding={finding} />}
       title={finding.title}
       subtitle={finding.summary}

@@ -28,7 +28,7 @@ export const EventRow = memo(function EventRow({
 
   return (
     <Row
-      aria-label={`${action.label} event: ${requestLine} from ${event.clientIp}, ${getCountryName(event.country)}, ${relativeTime}`}
+      aria-label={`Firewall event: ${requestLine}, ${action.label}, ${event.clientIp}, ${relativeTime}, from ${getCountryName(event.country)}`}
       title={
         <View className="flex-row items-center gap-3">
           <Text variant="mono" numberOfLines={1} className="flex-1">

@@ -23,7 +23,6 @@ export function AccountPane({ title, children }: Props): ReactNode {
         </Text>
         <Pressable
           role="button"
-          aria-label={`Switch account. Current: ${accountName}`}
           onPress={() => router.navigate('/sheets/accounts')}
           className="min-h-11 shrink flex-row items-center gap-2 rounded-full border border-border bg-surface pl-[7px] pr-3 active:opacity-60"
         >
@@ -31,7 +30,9 @@ export function AccountPane({ title, children }: Props): ReactNode {
           <Text weight="semibold" numberOfLines={1} className="shrink">
             {accountName}
           </Text>
-          <Icon icon={ChevronsUpDown} color="muted" size={15} />
+          <View role="img" aria-label="Switch account">
+            <Icon icon={ChevronsUpDown} color="muted" size={15} />
+          </View>
         </Pressable>
       </View>
       <CredentialGate key={credential.id}>{children}</CredentialGate>
