@@ -89,3 +89,21 @@ it('stops at a short page when the response has no page count', async () => {
 
   expect(await collectPages(fetchPage, 2)).toHaveLength(3);
 });
+
+it('continues after a short page while total_count reports more items', async () => {
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(buildPage(['a', 'b'], { total_count: 3 }))
+    .mockResolvedValueOnce(buildPage(['c'], { total_count: 3 }));
+
+  expect(await collectPages(fetchPage, 500)).toHaveLength(3);
+});
+
+it('stops at an empty page when total_count overstates the items', async () => {
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(buildPage(['a'], { total_count: 3 }))
+    .mockResolvedValueOnce(buildPage([], { total_count: 3 }));
+
+  expect(await collectPages(fetchPage, 500)).toHaveLength(1);
+});

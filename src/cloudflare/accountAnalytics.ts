@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CloudflareClient } from './client';
+import { formatTimeScalar } from './zoneAnalytics';
 
 type AccountQuery<Data> = {
   /** A document that declares `$accountId`, `$start` and `$end`. */
@@ -20,8 +21,8 @@ export async function queryAccountAnalytics<Data>(
     query,
     variables: {
       ...variables,
-      start: new Date(startTime).toISOString(),
-      end: new Date().toISOString(),
+      start: formatTimeScalar(startTime),
+      end: formatTimeScalar(Date.now()),
     },
     permission: 'accountAnalytics',
     schema: z.object({ viewer: z.object({ accounts: z.tuple([schema]) }) }),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createId } from '@/lib/createId';
 import type { CloudflareClient } from './client';
 import { encodePath } from './encodePath';
+import { createListSchema } from './optionalFields';
 import type { Zone } from './zones';
 
 export const AUDIT_LOG_DAY_COUNT = 90;
@@ -146,13 +147,11 @@ export async function listAuditEntries(
       limit: AUDIT_PAGE_SIZE,
     },
     permission: 'accountSettings',
-    schema: z
-      .array(entrySchema)
-      .nullish()
-      .transform(result => result ?? []),
+    schema: createListSchema(entrySchema),
     signal,
   });
-  const { cursor } = resultInfo;
+  // Cloudflare's schema documents `cursor`, and its SDK reads `cursors.after`.
+  const cursor = resultInfo.cursor || resultInfo.cursors?.after;
   return {
     entries,
     nextQuery:

@@ -38,6 +38,7 @@ const resultInfoSchema = z.object({
   total_pages: z.number().nullish(),
   total_count: z.number().nullish(),
   cursor: z.string().nullish(),
+  cursors: z.object({ after: z.string().nullish() }).nullish(),
 });
 
 export type RestResponse<Result> = {

@@ -13,6 +13,18 @@ export const MAX_BATCH_OPERATIONS = { free: 200, paid: 3500 };
 
 type WireRecord = Partial<Record<RecordProperty | 'id', unknown>>;
 
+/** Maps each setting that `record` has enabled to `value`. The others may not exist for its type or plan. */
+function mapEnabledSettings(
+  record: DnsRecordInput,
+  value: boolean,
+): Record<string, boolean> {
+  return Object.fromEntries(
+    Object.keys(record.settings)
+      .filter(name => record.settings[name])
+      .map(name => [name, value]),
+  );
+}
+
 function toWireRecord(record: DnsRecordInput): WireRecord {
   const content =
     record.type === 'TXT' ? encodeTxt(record.content) : record.content;
@@ -26,7 +38,24 @@ function toWireRecord(record: DnsRecordInput): WireRecord {
     proxied: isProxiableType(record.type) ? record.proxied : undefined,
     comment: record.comment,
     tags: record.tags,
-    settings: record.settings,
+    settings: mapEnabledSettings(record, true),
+  };
+}
+
+function toWirePatch(before: DnsRecord, after: DnsRecordInput): WireRecord {
+  const record = {
+    ...toWireRecord(after),
+    // A patch keeps what it omits, so turning a setting off takes an explicit false.
+    settings: {
+      ...mapEnabledSettings(before, false),
+      ...mapEnabledSettings(after, true),
+    },
+  };
+  return {
+    id: before.id,
+    // The type selects the schema of the other properties, so it is sent although it is unchanged.
+    type: before.type,
+    ...pick(record, getChangedProperties(before, after)),
   };
 }
 
@@ -49,10 +78,7 @@ function buildBatchBody(
   for (const change of changes) {
     const { before, after } = change;
     if (before && after && isPatch(change)) {
-      patches.push({
-        id: before.id,
-        ...pick(toWireRecord(after), getChangedProperties(before, after)),
-      });
+      patches.push(toWirePatch(before, after));
     } else {
       if (before) deletes.push({ id: before.id });
       if (after) posts.push(toWireRecord(after));

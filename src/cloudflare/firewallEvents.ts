@@ -1,9 +1,10 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 import { normalizeIpv6Address } from '@/dns/addresses';
+import { INTERVAL_MS } from '@/lib/timeBuckets';
 import type { CloudflareClient } from './client';
 import { hasErrorKind } from './errors';
 import type { EventSearch } from './eventSearch';
+import { formatTimeScalar } from './zoneAnalytics';
 
 export const EVENT_PAGE_SIZE = 100;
 
@@ -51,7 +52,7 @@ export type EventSegment = { events: WafEvent[]; hasOlderEvents: boolean };
 
 const BASIC_FIELDS =
   'datetime rayName action source ruleId clientIP clientCountryName clientRequestHTTPHost clientRequestHTTPMethodName clientRequestPath userAgent';
-// A zone's plan may lack the added fields, and one refused field fails the whole query.
+// Cloudflare may refuse an added field as outside the zone's plan or as unknown, which fails the whole query.
 const ALL_FIELDS = `${BASIC_FIELDS} matchIndex description clientAsn clientASNDescription clientRequestQuery`;
 
 function buildQuery(fields: string): string {
@@ -129,10 +130,10 @@ function buildDatasetFilter(
   { rangeHours, action, clientIp, rayId }: EventFilter,
   cursor: WafEvent | undefined,
 ): object {
-  const now = dayjs();
+  const now = Date.now();
   return {
-    datetime_geq: now.subtract(rangeHours, 'hour').toISOString(),
-    datetime_leq: cursor?.occurredAt ?? now.toISOString(),
+    datetime_geq: formatTimeScalar(now - rangeHours * INTERVAL_MS.hour),
+    datetime_leq: cursor?.occurredAt ?? formatTimeScalar(now),
     action_in: action && getSpellings(action),
     clientIP: clientIp,
     rayName: rayId,
@@ -164,7 +165,7 @@ export async function listFirewallEvents(
     });
 
   const events = await queryEvents(ALL_FIELDS).catch((error: unknown) => {
-    if (hasErrorKind(error, 'plan_restricted'))
+    if (hasErrorKind(error, 'plan_restricted', 'validation'))
       return queryEvents(BASIC_FIELDS);
     throw error;
   });

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import type { CloudflareClient, RestRequest, RestResponse } from './client';
 import { CloudflareError } from './errors';
@@ -5,6 +6,20 @@ import { CloudflareError } from './errors';
 const MAX_LIST_ATTEMPTS = 3;
 
 export type PageFetcher<Item> = (page: number) => Promise<RestResponse<Item[]>>;
+
+/** Cloudflare may lower `pageSize` without an error, so a short page is the last only if `total_count` agrees. */
+function hasNextPage(
+  pages: RestResponse<unknown[]>[],
+  pageSize: number,
+): boolean {
+  const lastPage = pages.at(-1);
+  if (!lastPage || lastPage.result.length === 0) return false;
+  const itemCount = sumBy(pages, page => page.result.length);
+  return (
+    lastPage.result.length >= pageSize ||
+    itemCount < (lastPage.resultInfo.total_count ?? 0)
+  );
+}
 
 async function fetchPages<Item>(
   fetchPage: PageFetcher<Item>,
@@ -20,7 +35,7 @@ async function fetchPages<Item>(
   }
 
   const pages = [firstPage];
-  while ((pages.at(-1)?.result.length ?? 0) >= pageSize)
+  while (hasNextPage(pages, pageSize))
     pages.push(await fetchPage(pages.length + 1));
   return pages;
 }
@@ -59,7 +74,11 @@ export function listAllPages<Item extends { id: string }>(
   client: CloudflareClient,
   { itemSchema, pageSize, query, ...request }: ListRequest<Item>,
 ): Promise<Item[]> {
-  const schema = z.array(itemSchema);
+  // An empty list can be null. A missing `result` stays an error, since that body may not be Cloudflare's.
+  const schema = z
+    .array(itemSchema)
+    .nullable()
+    .transform(items => items ?? []);
   return collectPages(
     page =>
       client.sendRequest({

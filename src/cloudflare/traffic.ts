@@ -8,8 +8,8 @@ import {
   type Interval,
 } from '@/lib/timeBuckets';
 import type { CloudflareClient } from './client';
+import { createListSchema } from './optionalFields';
 import {
-  createListSchema,
   createZonesSchema,
   formatDateScalar,
   formatTimeScalar,

@@ -13,6 +13,12 @@ export type WorkerDomains = {
 
 export type WorkerRoute = { pattern: string; workerName?: string };
 
+const domainSchema = z.object({
+  hostname: z.string(),
+  // A disabled domain routes only its subdomains, to previews.
+  enabled: z.boolean().catch(true),
+});
+
 const routeSchema = z
   .object({ pattern: z.string(), script: optionalString })
   .transform(({ pattern, script }): WorkerRoute => ({
@@ -50,7 +56,7 @@ export async function getWorkerDomains(
       path: encodePath`/accounts/${worker.accountId}/workers/domains`,
       query: { service: worker.name },
       permission: 'workers',
-      schema: z.array(z.object({ hostname: z.string() })),
+      schema: z.array(domainSchema),
       signal,
     }),
     client.sendRequest({
@@ -62,7 +68,9 @@ export async function getWorkerDomains(
     findAccountSubdomain(client, worker.accountId, signal),
   ]);
   return {
-    customDomains: domains.result.map(domain => domain.hostname),
+    customDomains: domains.result
+      .filter(domain => domain.enabled)
+      .map(domain => domain.hostname),
     workersDevHostname:
       workersDev.result.enabled && subdomain
         ? `${worker.name}.${subdomain}.workers.dev`

@@ -21,16 +21,6 @@ export function formatDateScalar(timestamp: number): string {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
-/** Parses a list that Cloudflare may omit or send as null. */
-export function createListSchema<Item>(
-  itemSchema: z.ZodType<Item>,
-): z.ZodType<Item[]> {
-  return z
-    .array(itemSchema)
-    .nullish()
-    .transform(items => items ?? []);
-}
-
 export function createZonesSchema<Result>(
   zoneSchema: z.ZodType<Result>,
 ): z.ZodType<Result[]> {

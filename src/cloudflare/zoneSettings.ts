@@ -42,7 +42,11 @@ export const DEVELOPMENT_MODE_SETTING: ZoneSetting<DevelopmentModeSetting> = {
   id: 'development_mode',
   name: 'development-mode',
   schema: z
-    .object({ value: z.string(), time_remaining: z.number().nullish() })
+    .object({
+      value: z.string(),
+      // It is false for a zone that has never been in development mode.
+      time_remaining: z.number().or(z.literal(false)).nullish(),
+    })
     .transform(({ value, time_remaining: remainingSeconds }) => ({
       isOn: value === 'on',
       endsAt: remainingSeconds

@@ -114,7 +114,9 @@ export function buildRecord(
     proxiable,
     proxied,
     ttl: proxied ? 1 : parseTtl(zone, body.ttl ?? 1),
-    settings: body.settings ?? {},
+    settings: Object.fromEntries(
+      Object.entries(body.settings ?? {}).filter(([, isEnabled]) => isEnabled),
+    ),
     meta: {},
     comment: body.comment || null,
     tags: body.tags ?? [],

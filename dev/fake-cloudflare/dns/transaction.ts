@@ -101,8 +101,11 @@ export function runTransaction<Result>(
         throw new ApiError(400, 81045, 'Record quota exceeded.');
       return storeRecord(buildRecord(zone, createRandomId(), body, timestamp));
     },
-    patchRecord: (id, body) =>
-      replaceRecord(id, { ...getWritableRecord(id), ...body }),
+    patchRecord(id, body) {
+      const record = getWritableRecord(id);
+      const settings = { ...record.settings, ...body.settings };
+      return replaceRecord(id, { ...record, ...body, settings });
+    },
     replaceRecord,
     deleteRecord(id) {
       const record = getWritableRecord(id);

@@ -12,6 +12,7 @@ import {
   MINUTE_MS,
   type Period,
 } from '../fixtures/trafficProfiles';
+import { formatTimeScalar } from '../fixtures/values';
 import type { FakePlan, FakeZone } from '../state';
 import { GraphqlError, type DatasetQuery, type ZoneDatasets } from './dataset';
 
@@ -92,7 +93,7 @@ function listRollupGroups(
 
   return buckets
     .map(bucket => {
-      const datetime = formatTime(bucket.start);
+      const datetime = formatTimeScalar(bucket.start);
       return {
         dimensions: { datetime, date: datetime.slice(0, 10) },
         sum: {
@@ -109,17 +110,13 @@ function listRollupGroups(
     .filter(group => group.sum.requests > 0);
 }
 
-function formatTime(timestamp: number): string {
-  return new Date(timestamp).toISOString().replace('.000', '');
-}
-
 function listStatusGroups(zone: FakeZone, period: Period): object[] {
   return listBuckets(period, 5 * MINUTE_MS).flatMap(bucket =>
     listStatusRows(zone, bucket, period).map(
       ({ edgeResponseStatus, requests }) => ({
         count: requests,
         dimensions: {
-          datetimeFiveMinutes: formatTime(bucket.start),
+          datetimeFiveMinutes: formatTimeScalar(bucket.start),
           edgeResponseStatus,
         },
       }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatTimestamp, HOUR_MS } from '../fixtures/values';
+import { formatTimeScalar, HOUR_MS } from '../fixtures/values';
 import { getWorkers, type FakeWorker } from '../fixtures/workers';
 import { getSeededFraction } from '../random';
 import { GraphqlError, type AccountDatasets } from './dataset';
@@ -29,7 +29,7 @@ function buildHourGroup(worker: FakeWorker, hourStart: number): Group {
   const errorRate =
     (isAfterDeployment && worker.liveErrorRate) || BASE_ERROR_RATE * 2 * noise;
   return {
-    dimensions: { datetimeHour: formatTimestamp(hourStart) },
+    dimensions: { datetimeHour: formatTimeScalar(hourStart) },
     sum: { requests, errors: Math.round(requests * errorRate) },
     quantiles: { cpuTimeP50: Math.round(2100 + 900 * noise) },
   };
