@@ -6,7 +6,7 @@ import {
 } from 'graphql';
 import { GraphqlError } from './dataset';
 
-export function getSelectedFields(node: {
+function getSelectedFields(node: {
   selectionSet?: SelectionSetNode;
 }): FieldNode[] {
   return (
