@@ -34,7 +34,8 @@ module.exports = {
         semibold: ['Inter_600SemiBold'],
         bold: ['Inter_700Bold'],
         extrabold: ['Inter_800ExtraBold'],
-        mono: ['JetBrainsMono_400Regular'],
+        // Ligatures merge "::" and "//" in addresses. React Native 0.86 has no style that turns them off natively.
+        mono: ['JetBrainsMono_400Regular', { fontFeatureSettings: '"calt" 0' }],
       },
       borderRadius: { card: '16px', button: '14px', field: '12px' },
       opacity: { tint: '0.13' },

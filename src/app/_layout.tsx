@@ -12,7 +12,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
-      <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />
+      <Stack
+        screenOptions={({ route, theme }) =>
+          getScreenOptions(route.name, theme.colors.background)
+        }
+      />
       <WidgetSync />
     </AppProviders>
   );

@@ -45,22 +45,27 @@ export function ModalScreen({
     >
       <View className="w-full max-w-[640px] flex-1 self-center">
         <SheetHeader {...headerProps} />
-        {hasOwnScrollView ? (
-          <View className="flex-1">{children}</View>
-        ) : (
-          <KeyboardAwareScrollView
-            bottomOffset={footerHeight + FIELD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1 }}
-          >
-            <View
-              className="grow gap-3 px-4 pt-1.5"
-              style={{ paddingBottom: footer ? SCREEN_MARGIN : paddingBottom }}
+        <View className="flex-1">
+          {hasOwnScrollView ? (
+            children
+          ) : (
+            <KeyboardAwareScrollView
+              bottomOffset={footerHeight + FIELD_CLEARANCE}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}
             >
-              {children}
-            </View>
-          </KeyboardAwareScrollView>
-        )}
+              <View
+                className="grow gap-3 px-4 pt-1.5"
+                style={{
+                  paddingBottom: footer ? SCREEN_MARGIN : paddingBottom,
+                }}
+              >
+                {children}
+              </View>
+            </KeyboardAwareScrollView>
+          )}
+          <ToastHost isInSheet />
+        </View>
         {footer && (
           <KeyboardStickyView
             offset={{ opened: paddingBottom - SCREEN_MARGIN }}
@@ -77,7 +82,6 @@ export function ModalScreen({
           </KeyboardStickyView>
         )}
       </View>
-      <ToastHost isInSheet />
     </RouteRoot>
   );
 }

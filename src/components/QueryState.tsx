@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { hasErrorKind } from '@/cloudflare/errors';
 import { formatDateTime } from '@/lib/formatTime';
+import { getAccessibleData } from '@/query/accessibleData';
 import type { QueryStatus } from '@/query/queryStatus';
 import { Banner } from './Banner';
 import { QueryError } from './QueryError';
@@ -23,16 +24,11 @@ export function QueryState<Data>({
   isFullScreen,
   children,
 }: Props<Data>): ReactNode {
-  const { data, error, dataUpdatedAt, refetch } = query;
+  const { error, dataUpdatedAt, refetch } = query;
+  const data = getAccessibleData(query);
   const retryQuery = (): unknown => refetch();
-  const isAccessLost = hasErrorKind(
-    error,
-    'missing_permission',
-    'plan_restricted',
-    'not_found',
-  );
 
-  if (data === undefined || isAccessLost) {
+  if (data === undefined) {
     const state = error ? (
       <QueryError
         error={error}

@@ -24,6 +24,8 @@ export function RouteRoot({ children, className, style }: Props): ReactNode {
   return (
     <ThemedView className={className} style={style}>
       <View
+        // If flattened, its children would become its siblings, and an iOS sheet would take it for a header.
+        collapsable={false}
         aria-hidden={isHidden}
         className={clsx('bg-background', className, isHidden && 'opacity-0')}
       >

@@ -69,8 +69,6 @@ export function Text({
       // NativeWind appends its classes to a style array in place, which React Compiler then reuses.
       style={StyleSheet.flatten([
         isTabular && { fontVariant: ['tabular-nums'] },
-        // JetBrains Mono would otherwise merge characters such as "::" and "//" in addresses.
-        fontWeight === 'mono' && { fontVariant: ['no-contextual'] },
         style,
       ])}
       {...props}

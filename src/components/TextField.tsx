@@ -70,7 +70,6 @@ export function TextField({
             isProse ? 'font-normal' : 'font-mono',
             inputProps.multiline ? 'max-h-56 min-h-28 py-3' : 'min-h-11',
           )}
-          style={{ fontVariant: ['no-contextual'] }}
           {...inputProps}
         />
         {trailing}

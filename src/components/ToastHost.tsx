@@ -23,7 +23,7 @@ const TOAST_ICONS = {
 } as const;
 
 type Props = {
-  /** A sheet shows toasts at its top, clear of its buttons, and only those raised while it is open. */
+  /** A sheet shows toasts below its header, clear of its buttons and the keyboard, and only those raised while it is open. */
   isInSheet?: boolean;
 };
 
@@ -51,11 +51,7 @@ export function ToastHost({ isInSheet }: Props): ReactNode {
     <View
       pointerEvents="box-none"
       className="absolute w-full max-w-form self-center px-4"
-      style={
-        isInSheet
-          ? { top: SCREEN_MARGIN }
-          : { bottom: insets.bottom + SCREEN_MARGIN }
-      }
+      style={isInSheet ? { top: 0 } : { bottom: insets.bottom + SCREEN_MARGIN }}
     >
       <Animated.View
         key={toast.id}

@@ -27,6 +27,8 @@ export function NativeTabNavigator(): ReactNode {
           selected: { color: colors.primary },
         }}
         labelVisibilityMode="labeled"
+        // Up to iOS 18, the bar is otherwise transparent over a list that is not its screen's first view.
+        disableTransparentOnScrollEdge
       >
         {TABS.map(tab => (
           <NativeTabs.Trigger

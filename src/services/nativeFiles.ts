@@ -1,7 +1,10 @@
+import { delay } from 'es-toolkit/promise';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from './types';
+
+const SHEET_DISMISSAL_MS = 400;
 
 export const nativeFiles: Files = {
   async pickFile() {
@@ -18,6 +21,8 @@ export const nativeFiles: Files = {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(text);
+    // iOS would present the share sheet on a menu that is still closing, and dismiss both.
+    await delay(SHEET_DISMISSAL_MS);
     await shareAsync(file.uri, {
       mimeType: 'text/plain',
       UTI: 'public.plain-text',

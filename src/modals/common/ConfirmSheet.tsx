@@ -9,11 +9,13 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useStores } from '@/hooks/useRuntime';
 import { useClose } from '@/hooks/useSheets';
 import { useWrite } from '@/hooks/useWrite';
+import { useIsShortWindow } from '@/theme/layout';
 
 export function ConfirmSheet(): ReactNode {
   const { sheets } = useStores();
   const [confirmation] = useState(() => sheets.getState().confirmation);
   const isOffline = useIsOffline();
+  const isShortWindow = useIsShortWindow();
   const close = useClose();
 
   const confirm = useWrite(async () => {
@@ -33,26 +35,8 @@ export function ConfirmSheet(): ReactNode {
     isDestructive,
     isAvailableOffline,
   } = confirmation;
-  return (
-    <Sheet>
-      <View className="items-center gap-2 px-2 pb-2 pt-1">
-        <IconTile
-          icon={icon}
-          color={isDestructive ? 'danger' : 'primary'}
-          size={56}
-        />
-        <Text
-          role="heading"
-          variant="subtitle"
-          className="mt-1 max-w-full text-center"
-        >
-          {title}
-        </Text>
-        <Text color="muted" className="max-w-full text-center">
-          {message}
-        </Text>
-      </View>
-      {details}
+  const footer = (
+    <>
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}
@@ -66,6 +50,31 @@ export function ConfirmSheet(): ReactNode {
         isDisabled={confirm.isPending}
         onPress={close}
       />
+    </>
+  );
+
+  return (
+    <Sheet footer={footer}>
+      <View className="items-center gap-2 px-2 pb-2 pt-1">
+        {!(isShortWindow && details) && (
+          <IconTile
+            icon={icon}
+            color={isDestructive ? 'danger' : 'primary'}
+            size={56}
+          />
+        )}
+        <Text
+          role="heading"
+          variant="subtitle"
+          className="mt-1 max-w-full text-center"
+        >
+          {title}
+        </Text>
+        <Text color="muted" className="max-w-full text-center">
+          {message}
+        </Text>
+      </View>
+      {details}
     </Sheet>
   );
 }
