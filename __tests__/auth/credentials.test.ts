@@ -113,6 +113,19 @@ describe('a token that requires biometrics', () => {
     expect(fakes.biometrics.promptCount).toBe(1);
   });
 
+  it('prompts only after the app lock has been passed', async () => {
+    const { runtime, client, fakes } = await setUpProtectedToken();
+    await runtime.stores.settings.getState().setBiometricLock(true);
+
+    const request = listZones(client);
+    await new Promise(setImmediate);
+    expect(fakes.biometrics.promptCount).toBe(0);
+    runtime.stores.lock.getState().markAuthenticated();
+    await request;
+
+    expect(fakes.biometrics.promptCount).toBe(1);
+  });
+
   it('does not prompt again after a dismissal', async () => {
     const { client, fakes } = await setUpProtectedToken();
     fakes.biometrics.isAccepting.setValue(false);

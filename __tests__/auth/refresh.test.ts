@@ -1,6 +1,9 @@
 import { removeCredential } from '@/auth/removeCredential';
+import { saveCredential } from '@/auth/saveCredential';
+import { verifyCredential } from '@/auth/verifyCredential';
 import { listZones } from '@/cloudflare/zones';
 import { FIXED_TOKENS } from '@dev/fakes/FakeBackend';
+import { TEST_LOGINS } from '@dev/testLogins';
 import { addFault, clearFaults, getRequests } from '../support/fakeCloudflare';
 import { ROTATED_TOKENS, saveExpiredOauthCredential } from '../support/oauth';
 import { createTestRuntime } from '../support/testRuntime';
@@ -21,11 +24,9 @@ async function setUpExpiredToken() {
         .getState()
         .credentials.map(({ status }) => status),
     markExpired: () =>
-      runtime.stores.credentials
-        .getState()
-        .updateCredential(credential.id, {
-          expiresAt: new Date().toISOString(),
-        }),
+      runtime.stores.credentials.getState().updateCredential(credential.id, {
+        expiresAt: new Date().toISOString(),
+      }),
     /** Runs `action` after the server has received the refresh, and before it answers. */
     runDuringRefresh(action: () => unknown) {
       jest
@@ -106,6 +107,35 @@ it('stores nothing when the credential is removed during the refresh', async () 
   await Promise.allSettled([listZones(client)]);
 
   expect(await fakes.secrets.storage.getAllKeys()).toEqual(['secret.agency']);
+});
+
+it('leaves no secret when the credential is removed while its new tokens are being stored', async () => {
+  const { runtime, client, credential, fakes } = await setUpExpiredToken();
+  jest
+    .spyOn(fakes.secrets, 'setSecret')
+    .mockImplementationOnce(async (key, value) => {
+      await removeCredential(runtime, credential);
+      await fakes.secrets.setSecret(key, value);
+    });
+
+  await Promise.allSettled([listZones(client)]);
+
+  expect(await fakes.secrets.storage.getAllKeys()).toEqual(['secret.agency']);
+});
+
+it('keeps a new sign-in active when an earlier refresh fails afterwards', async () => {
+  const { runtime, client, credential, fakes, getStatuses, runDuringRefresh } =
+    await setUpExpiredToken();
+  const verified = await verifyCredential(
+    runtime.services,
+    TEST_LOGINS.personal,
+  );
+  fakes.backend.mode.setValue('timeout');
+  runDuringRefresh(() => saveCredential(runtime, verified, credential.id));
+
+  await Promise.allSettled([listZones(client)]);
+
+  expect(getStatuses()).toEqual(['active', 'active']);
 });
 
 it('sends only that account to sign-in when the grant is refused', async () => {

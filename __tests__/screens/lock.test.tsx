@@ -30,15 +30,18 @@ it('does not lock after a short absence', async () => {
   expect(screen.getByLabelText('Search 6 records')).toBeOnTheScreen();
 });
 
-it('covers the content in the app switcher', async () => {
-  const { fakes } = await renderWithLock();
-  await screen.findByLabelText('Search 6 records');
+it.each(['inactive', 'background'] as const)(
+  'covers the content in the app switcher while the app state is %s',
+  async appStatus => {
+    const { fakes } = await renderWithLock();
+    await screen.findByLabelText('Search 6 records');
 
-  act(() => fakes.appState.setValue('background'));
+    act(() => fakes.appState.setValue(appStatus));
 
-  expect(screen.queryByLabelText('Search 6 records')).toBeNull();
-  expect(fakes.isHiddenInAppSwitcher.getValue()).toBe(true);
-});
+    expect(screen.queryByLabelText('Search 6 records')).toBeNull();
+    expect(fakes.isHiddenInAppSwitcher.getValue()).toBe(true);
+  },
+);
 
 it('covers an open editor and keeps its unsaved input', async () => {
   const { fakes } = await renderWithLock();

@@ -1,5 +1,6 @@
 import { CloudflareError } from '@/cloudflare/errors';
 import type { SecretStorage } from '@/services/types';
+import { waitUntilAppOpen } from '@/stores/appOpenState';
 import type { Credential } from '@/stores/credentialStore';
 import type { Stores } from '@/stores/stores';
 
@@ -67,8 +68,10 @@ export function createSecretVault(
   return {
     getUsableCredential,
     setStatus,
-    readSecret(secretRef) {
+    async readSecret(secretRef) {
       const { requiresBiometrics } = getUsableCredential();
+      // The system shows one prompt at a time, and only for the app in front. The app lock's goes first.
+      if (requiresBiometrics) await waitUntilAppOpen(stores);
       const { timeoutCount } = stores.lock.getState();
       if (requiresBiometrics && timeoutCount !== lockTimeoutCount)
         reads.clear();

@@ -7,6 +7,7 @@ import { CloudflareError } from '@/cloudflare/errors';
 import type { Services } from '@/services/types';
 import type { Credential } from '@/stores/credentialStore';
 import type { Stores } from '@/stores/stores';
+import { removeSecrets } from './secretRefs';
 import { createInterruptionError, type SecretVault } from './secretVault';
 
 /**
@@ -38,8 +39,8 @@ export function createTokenRefresher(
     throw new CloudflareError('invalid_credential');
   }
 
-  async function interruptRefresh(): Promise<never> {
-    await vault.setStatus('interrupted');
+  async function interruptRefresh(credential: Credential): Promise<never> {
+    if (isStillSaved(credential)) await vault.setStatus('interrupted');
     throw createInterruptionError();
   }
 
@@ -54,7 +55,7 @@ export function createTokenRefresher(
       if (error.kind === 'grant_refused') return rejectGrant(credential);
       if (!stores.connectivity.getState().isConnected)
         throw new CloudflareError('network');
-      return interruptRefresh();
+      return interruptRefresh(credential);
     }
   }
 
@@ -67,12 +68,14 @@ export function createTokenRefresher(
     const tokens = await requestTokens(credential, refreshToken);
     if (!isStillSaved(credential)) return undefined;
 
-    await vault
-      .writeSecret(refreshRef, tokens.refreshToken ?? refreshToken)
-      .catch(interruptRefresh);
-    await vault
-      .writeSecret(secretRef, tokens.accessToken)
-      .catch(interruptRefresh);
+    try {
+      await vault.writeSecret(refreshRef, tokens.refreshToken ?? refreshToken);
+      await vault.writeSecret(secretRef, tokens.accessToken);
+    } catch {
+      return interruptRefresh(credential);
+    }
+    if (!isStillSaved(credential))
+      return removeSecrets(services.secrets, credential);
     return stores.credentials
       .getState()
       .updateCredential(id, { expiresAt: tokens.expiresAt, status: 'active' });

@@ -52,12 +52,18 @@ const refusalSchema: z.ZodType<Pick<Schemas['Error'], 'code'>> = z.object({
 });
 
 // A captive portal can answer with any status, so the body decides.
-function classifyFailure(error: AxiosError): BackendError['kind'] {
+function classifyFailure(
+  error: AxiosError,
+  isPastDeadline: boolean,
+): BackendError['kind'] {
   if (error.response)
     return refusalSchema.safeParse(error.response.data).success
       ? 'grant_refused'
       : 'unavailable';
-  return error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
+  // React Native on Android reports an expired timeout as an ordinary network error.
+  return error.code === AxiosError.ETIMEDOUT || isPastDeadline
+    ? 'timeout'
+    : 'unreachable';
 }
 
 function parseTokens(body: unknown): OauthTokens {
@@ -85,12 +91,13 @@ export function createBackendClient(
     body: Body,
     timeout: number,
   ): Promise<unknown> {
+    const deadline = Date.now() + timeout;
     try {
       return (await http.post<unknown>(path, body, { timeout })).data;
     } catch (error) {
       // The AxiosError is not attached as a cause, because it holds the request's tokens.
       throw isAxiosError(error)
-        ? new BackendError(classifyFailure(error))
+        ? new BackendError(classifyFailure(error, Date.now() >= deadline))
         : error;
     }
   }

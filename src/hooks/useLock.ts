@@ -8,6 +8,7 @@ export function useLockStatus(): 'open' | 'covered' | 'locked' {
   return useStore(stores.lock, ({ isAuthenticated, appStatus }) => {
     if (!isEnabled) return 'open';
     if (!isAuthenticated) return 'locked';
-    return appStatus === 'background' ? 'covered' : 'open';
+    // iOS shows an `inactive` app in the app switcher, where the native blur does not reach open sheets.
+    return appStatus === 'active' ? 'open' : 'covered';
   });
 }

@@ -31,15 +31,15 @@ export const nativeClock: Services['clock'] = {
 };
 
 export const nativeAppSwitcher: Services['appSwitcher'] = {
-  setContentHidden(isHidden) {
+  async setContentHidden(isHidden) {
     if (Platform.OS === 'ios') {
-      return isHidden
-        ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
-        : ScreenCapture.disableAppSwitcherProtectionAsync();
+      if (isHidden) await ScreenCapture.enableAppSwitcherProtectionAsync(1);
+      else await ScreenCapture.disableAppSwitcherProtectionAsync();
+      return;
     }
     // Android takes its snapshot before JavaScript learns of the change, so only FLAG_SECURE hides it.
-    return isHidden
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // Each new activity needs the flag, and the library ignores a second request until the first is withdrawn.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isHidden) await ScreenCapture.preventScreenCaptureAsync();
   },
 };

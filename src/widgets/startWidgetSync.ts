@@ -1,6 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { getZonesKey } from '@/query/queryKeys';
 import type { Runtime } from '@/runtime';
+import { isAppOpen } from '@/stores/appOpenState';
 import { requestWidgetSync } from './syncWidgets';
 
 const DUE_CHECK_INTERVAL_MS = 60_000;
@@ -10,11 +11,8 @@ export function startWidgetSync(runtime: Runtime): () => void {
   const { stores, queryCache } = runtime;
 
   function requestSync(): void {
-    const { appStatus, isAuthenticated } = stores.lock.getState();
-    const isUnlocked =
-      isAuthenticated || !stores.settings.getState().biometricLock;
     requestWidgetSync(runtime, {
-      isAppOpen: appStatus === 'active' && isUnlocked,
+      isAppOpen: isAppOpen(stores),
       isConnected: stores.connectivity.getState().isConnected,
     });
   }

@@ -6,7 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
@@ -70,12 +70,14 @@ function UnlockPrompt(): ReactNode {
 export function LockScreen({ isLocked }: Props): ReactNode {
   return (
     <ThemedView className="flex-1">
-      <View
-        pointerEvents="auto"
-        className="flex-1 items-center justify-center gap-6 bg-background px-4"
-      >
-        <Logo size={96} />
-        {isLocked && <UnlockPrompt />}
+      <View pointerEvents="auto" className="flex-1 bg-background">
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerClassName="grow items-center justify-center gap-6 px-4 py-8"
+        >
+          <Logo size={96} />
+          {isLocked && <UnlockPrompt />}
+        </ScrollView>
       </View>
     </ThemedView>
   );
