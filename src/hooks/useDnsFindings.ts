@@ -1,16 +1,10 @@
-import {
-  useQueries,
-  type QueryFunctionContext,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { listDnsRecords } from '@/cloudflare/dnsRecords';
 import type { Zone } from '@/cloudflare/zones';
 import { checkZone, findTargetZones } from '@/dns/checks/checkZone';
 import type { DnsFinding } from '@/dns/checks/types';
 import type { DnsRecord } from '@/dns/types';
-import { getDnsRecordsKey } from '@/query/queryKeys';
-import { useDnsRecords } from './useDnsRecords';
+import { getDnsRecordsOptions, useDnsRecords } from './useDnsRecords';
 import { useSession } from './useSession';
 import { useLockedZoneIds, useZones } from './useZones';
 
@@ -29,7 +23,7 @@ function selectRecordLists(
  * The result is empty until `useDnsRecords` has data; that query holds the loading and error states.
  */
 export function useDnsFindings(zone: Zone): DnsFinding[] {
-  const { credential, client } = useSession();
+  const session = useSession();
   const { data: records } = useDnsRecords(zone.id);
   const { data: zones } = useZones();
   const lockedZoneIds = useLockedZoneIds();
@@ -45,9 +39,7 @@ export function useDnsFindings(zone: Zone): DnsFinding[] {
   );
   const recordLists = useQueries({
     queries: relatedZones.map(({ id }) => ({
-      queryKey: getDnsRecordsKey(credential.id, id),
-      queryFn: ({ signal }: QueryFunctionContext) =>
-        listDnsRecords(client, id, { signal }),
+      ...getDnsRecordsOptions(session, id),
       staleTime: RELATED_ZONE_STALE_TIME_MS,
     })),
     combine: selectRecordLists,

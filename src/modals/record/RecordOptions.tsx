@@ -9,13 +9,11 @@ import { FormField } from '@/components/FormField';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
+import { TTL_PRESETS } from '@/dns/bulkChanges';
 import type { RecordForm } from '@/dns/recordForm';
 import { isProxiableType } from '@/dns/recordTypes';
 import { formatTtl } from '@/dns/recordValues';
-import { AUTO_TTL } from '@/dns/types';
 import { useMenu } from '@/hooks/useSheets';
-
-const TTL_PRESETS = [AUTO_TTL, 60, 300, 1800, 3600, 43_200, 86_400];
 
 type Props = { control: Control<RecordForm> };
 

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -10,7 +10,6 @@ import { FormField } from '@/components/FormField';
 import { ModalScreen } from '@/components/ModalScreen';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { getCachedZones } from '@/dns-changes/cachedZones';
 import { RECORDS_MAX_AGE_MS } from '@/dns-changes/loadZoneRecords';
 import { indexZones } from '@/dns/recordSearch';
 import {
@@ -26,7 +25,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useZoneLoader } from '@/hooks/useZoneLoader';
 import { formatCount, formatInteger } from '@/lib/formatNumber';
-import { buildReplaceReview } from './buildReplaceReview';
+import { prepareReplaceReview } from './prepareReplaceReview';
 
 const TARGET_FIELDS = {
   ipv4: { noun: 'IPv4 address', keyboardType: 'numbers-and-punctuation' },
@@ -36,10 +35,11 @@ const TARGET_FIELDS = {
 
 function ReplaceForm({ oldTarget }: { oldTarget: Target }): ReactNode {
   const runtime = useRuntime();
+  const navigation = useNavigation();
   const { zones } = useCachedZones();
   const { progress, loadZones } = useZoneLoader();
   const form = useForm({ defaultValues: { newValue: '' } });
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const closeForm = useDiscardGuard(isDirty);
   const openReview = useDnsReview();
   const isOffline = useIsOffline();
@@ -57,15 +57,15 @@ function ReplaceForm({ oldTarget }: { oldTarget: Target }): ReactNode {
 
     const failures = await loadZones(RECORDS_MAX_AGE_MS);
     if (!failures) return;
-    closeForm();
-    openReview(
-      buildReplaceReview(
-        getCachedZones(runtime).zones,
-        oldTarget,
-        newValue.value,
-        failures,
-      ),
+    const review = await prepareReplaceReview(
+      runtime,
+      oldTarget,
+      newValue.value,
+      failures,
     );
+    if (!navigation.isFocused()) return;
+    closeForm();
+    openReview(review);
   });
 
   const footer = (
@@ -87,7 +87,7 @@ function ReplaceForm({ oldTarget }: { oldTarget: Target }): ReactNode {
       )}
       <Button
         label="Review changes"
-        isLoading={progress !== undefined}
+        isLoading={isSubmitting}
         isDisabled={isOffline}
         onPress={submitForm}
       />
@@ -119,7 +119,7 @@ function ReplaceForm({ oldTarget }: { oldTarget: Target }): ReactNode {
         hint="Only exact matches change, including those inside SPF records. Nothing is saved until you’ve reviewed it."
         keyboardType={keyboardType}
         returnKeyType="go"
-        readOnly={progress !== undefined}
+        readOnly={isSubmitting}
         onSubmitEditing={isOffline ? undefined : () => void submitForm()}
       />
     </ModalScreen>
