@@ -3,6 +3,8 @@ import path from 'node:path';
 import oauthClient from '../oauth-client.json';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+export const DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgresql:///zonelight';
 
 export type ServerOptions = {
   /** The origin of a running fake Cloudflare. */
@@ -22,8 +24,8 @@ export function buildServerEnvironment({
   if (previewOrigin) returnUrls.push(`${previewOrigin}/oauth/callback`);
 
   return {
-    DATABASE_URL: 'postgresql:///zonelight',
     ...process.env,
+    DATABASE_URL,
     DJANGO_SETTINGS_MODULE: 'config.settings.development',
     // The key hashes client addresses, so each server gets rate limit counters of its own.
     SECRET_KEY: randomBytes(32).toString('hex'),
