@@ -133,7 +133,7 @@ describe('the configuration screen', () => {
     const { runtime, fakes } = await startAndroidLauncher();
     const setResult = renderConfiguration(runtime, 1);
     await screen.findByLabelText('Search domains');
-    fakes.storage.maxTotalLength = fakes.storage.getTotalLength();
+    fakes.storage.maxTotalLength = 0;
 
     await pressByRole('radio', /bluefern\.example/);
 

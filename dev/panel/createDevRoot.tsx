@@ -20,13 +20,14 @@ export function createDevRoot(
   const App = createRoot(runtime.services);
   // One element for all renders: rendering ExpoRoot again would reset the navigation state.
   const app = <App />;
-  const seeding = seedRuntime(runtime, fakes, options);
+  // Seeding fails when the stores cannot be read, which the app reports by itself.
+  const seeding = seedRuntime(runtime, fakes, options).catch(console.warn);
 
   return function DevRoot(): ReactNode {
     const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const [isSeeded, setIsSeeded] = useState(false);
     const [isHomeScreenOpen, setIsHomeScreenOpen] = useState(false);
-    useEffect(() => void seeding.finally(() => setIsSeeded(true)), []);
+    useEffect(() => void seeding.then(() => setIsSeeded(true)), []);
 
     if (!isSeeded) return null;
     if (options.isPanelHidden) return app;

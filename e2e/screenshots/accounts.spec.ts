@@ -21,6 +21,23 @@ for (const deviceName of DEVICE_NAMES) {
   });
 }
 
+for (const deviceName of ['tablet', 'desktop'] as const) {
+  test.describe(deviceName, () => {
+    test.use({ deviceName });
+
+    test('settings panes', async ({ app, capture }) => {
+      await app.open('/settings', { logins: ['agency', 'globalKey'] });
+      await capture('settings-pro');
+
+      await app.pressButton(/^Widgets/);
+      await capture('settings-widgets');
+
+      await app.pressButton(/^About/);
+      await capture('settings-about');
+    });
+  });
+}
+
 test('sign-in states', async ({ app, page, capture }) => {
   await app.open('/', { logins: [] });
   await app.pressButton('Use API token / key');

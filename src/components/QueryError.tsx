@@ -16,6 +16,7 @@ import type { Credential } from '@/stores/credentialStore';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ErrorIllustration } from './illustrations/ErrorIllustration';
+import { KeyIllustration } from './illustrations/KeyIllustration';
 import { OfflineIllustration } from './illustrations/OfflineIllustration';
 import { Notice } from './Notice';
 import type { TextAction } from './TextButton';
@@ -45,12 +46,25 @@ export function QueryError({ error, isFullScreen, onRetry }: Props): ReactNode {
   const retryAction = { label: 'Retry', onPress: onRetry };
 
   if (hasErrorKind(error, 'missing_permission')) {
+    const fixAction = getPermissionFix(credential);
+    if (isFullScreen) {
+      return (
+        <EmptyState
+          illustration={<KeyIllustration />}
+          title="Access needed"
+          message={error.message}
+        >
+          <Button {...fixAction} />
+          <Button variant="secondary" {...retryAction} />
+        </EmptyState>
+      );
+    }
     return (
       <Notice
         isDashed
         icon={KeyRound}
         title={error.message}
-        actions={[getPermissionFix(credential), retryAction]}
+        actions={[fixAction, retryAction]}
       />
     );
   }

@@ -51,12 +51,14 @@ export function SearchField({
         selectionColor={colors.primary}
         returnKeyType="search"
         maxFontSizeMultiplier={2}
+        // Android would wrap a placeholder that does not fit.
+        numberOfLines={1}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => updateFocus(true)}
         onBlur={() => updateFocus(false)}
         onSubmitEditing={onSubmit}
-        className="min-h-11 min-w-0 flex-1 px-2 font-normal text-[15px] text-foreground outline-none"
+        className="min-h-11 min-w-0 flex-1 text-ellipsis px-2 font-normal text-[15px] text-foreground outline-none"
       />
       {value !== '' && (
         <IconButton

@@ -31,19 +31,25 @@ const STATEMENTS = [
   },
 ];
 
+export function PrivacyStatements(): ReactNode {
+  return (
+    <Card>
+      {STATEMENTS.map(({ icon, title, text }) => (
+        <Row
+          key={title}
+          leading={<IconTile icon={icon} />}
+          title={title}
+          subtitle={text}
+        />
+      ))}
+    </Card>
+  );
+}
+
 export function PrivacySheet(): ReactNode {
   return (
     <Sheet title="Privacy">
-      <Card>
-        {STATEMENTS.map(({ icon, title, text }) => (
-          <Row
-            key={title}
-            leading={<IconTile icon={icon} />}
-            title={title}
-            subtitle={text}
-          />
-        ))}
-      </Card>
+      <PrivacyStatements />
     </Sheet>
   );
 }

@@ -13,17 +13,21 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useServices } from '@/services/ServicesContext';
 
-export function AboutSettings(): ReactNode {
+type Props = { hasPrivacyLink?: boolean };
+
+export function AboutSettings({ hasPrivacyLink }: Props): ReactNode {
   const { urls } = useServices();
   return (
     <>
       <Card>
-        <Row
-          leading={<IconTile icon={ShieldCheck} color="success" />}
-          title="Privacy"
-          subtitle="Zonelight collects no data"
-          onPress={() => router.navigate('/sheets/privacy')}
-        />
+        {hasPrivacyLink && (
+          <Row
+            leading={<IconTile icon={ShieldCheck} color="success" />}
+            title="Privacy"
+            subtitle="Zonelight collects no data"
+            onPress={() => router.navigate('/sheets/privacy')}
+          />
+        )}
         <Row
           role="link"
           leading={<IconTile icon={FileText} color="muted" />}

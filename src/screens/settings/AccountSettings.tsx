@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { LetterTile } from '@/components/LetterTile';
 import { ProBadge } from '@/components/ProBadge';
 import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
 import { useIsPro } from '@/hooks/usePro';
 import { useCredentials, useSession } from '@/hooks/useSession';
 import { AddAccountRow } from '@/modals/accounts/AddAccountRow';
@@ -25,27 +26,29 @@ export function AccountSettings(): ReactNode {
   }
 
   return (
-    <Card>
-      {credentials.map(credential => (
-        <Row
-          key={credential.id}
-          leading={<LetterTile name={credential.label} />}
-          title={credential.label}
-          subtitle={
-            CREDENTIAL_KIND_LABELS[credential.kind] +
-            (credential.id === activeId ? ' · In use' : '')
-          }
-          numberOfLines={1}
-          trailing={renderBadge(credential)}
-          onPress={() =>
-            router.navigate({
-              pathname: '/modals/credential',
-              params: { credentialId: credential.id },
-            })
-          }
-        />
-      ))}
-      <AddAccountRow />
-    </Card>
+    <Section title="Accounts">
+      <Card>
+        {credentials.map(credential => (
+          <Row
+            key={credential.id}
+            leading={<LetterTile name={credential.label} />}
+            title={credential.label}
+            subtitle={
+              CREDENTIAL_KIND_LABELS[credential.kind] +
+              (credential.id === activeId ? ' · In use' : '')
+            }
+            numberOfLines={1}
+            trailing={renderBadge(credential)}
+            onPress={() =>
+              router.navigate({
+                pathname: '/modals/credential',
+                params: { credentialId: credential.id },
+              })
+            }
+          />
+        ))}
+        <AddAccountRow />
+      </Card>
+    </Section>
   );
 }

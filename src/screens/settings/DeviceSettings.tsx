@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Card, CardBlock } from '@/components/Card';
 import type { Option } from '@/components/ChipGroup';
 import { IconTile } from '@/components/IconTile';
+import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
@@ -38,27 +39,29 @@ export function DeviceSettings(): ReactNode {
   });
 
   return (
-    <Card>
-      <SwitchRow
-        leading={<IconTile icon={ScanFace} color="info" />}
-        title="App lock"
-        subtitle={
-          biometrics.explanation ??
-          'Face or fingerprint at launch, and after a minute away'
-        }
-        isOn={biometricLock}
-        isDisabled={!biometrics.isAvailable && !biometricLock}
-        onChange={changeLock.run}
-      />
-      <CardBlock className="gap-2">
-        <Text variant="label">Theme</Text>
-        <SegmentedControl
-          label="Theme"
-          options={THEME_OPTIONS}
-          value={theme}
-          onChange={setTheme}
+    <Section title="This device">
+      <Card>
+        <SwitchRow
+          leading={<IconTile icon={ScanFace} color="info" />}
+          title="App lock"
+          subtitle={
+            biometrics.explanation ??
+            'Face or fingerprint at launch, and after a minute away'
+          }
+          isOn={biometricLock}
+          isDisabled={!biometrics.isAvailable && !biometricLock}
+          onChange={changeLock.run}
         />
-      </CardBlock>
-    </Card>
+        <CardBlock className="gap-2">
+          <Text variant="label">Theme</Text>
+          <SegmentedControl
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={theme}
+            onChange={setTheme}
+          />
+        </CardBlock>
+      </Card>
+    </Section>
   );
 }

@@ -1,9 +1,5 @@
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -16,89 +12,55 @@ import { Section } from '@/components/Section';
 import { SplitView } from '@/components/SplitView';
 import { Text } from '@/components/Text';
 import { useIsWideLayout } from '@/theme/layout';
-import { WidgetHelp } from '../widgets/WidgetHelp';
 import { AboutSettings } from './AboutSettings';
 import { AccountSettings } from './AccountSettings';
 import { DeviceSettings } from './DeviceSettings';
+import { SETTINGS_PANES, type SettingsPane } from './SettingsPanes';
 import { SubscriptionSettings } from './SubscriptionSettings';
 
-const SECTIONS = [
-  {
-    title: 'Accounts',
-    summary: 'Add, rename or remove',
-    icon: Users,
-    color: 'primary',
-    Content: AccountSettings,
-  },
-  {
-    title: 'Subscription',
-    summary: 'Your plan and purchases',
-    icon: Sparkles,
-    color: 'pro',
-    Content: SubscriptionSettings,
-  },
-  {
-    title: 'This device',
-    summary: 'App lock and theme',
-    icon: Smartphone,
-    color: 'info',
-    Content: DeviceSettings,
-  },
-  {
-    title: 'Widgets',
-    summary: 'Traffic on your home screen',
-    icon: LayoutGrid,
-    color: 'warning',
-    Content: WidgetSettings,
-  },
-  {
-    title: 'About',
-    summary: 'Privacy, terms and version',
-    icon: Info,
-    color: 'muted',
-    Content: AboutSettings,
-  },
-] as const;
-
-function WidgetSettings(): ReactNode {
-  if (useIsWideLayout()) return <WidgetHelp />;
+function AllSections(): ReactNode {
   return (
-    <Card>
-      <Row
-        leading={<IconTile icon={LayoutGrid} color="warning" />}
-        title="Add a widget"
-        subtitle="Traffic on your home screen"
-        onPress={() => router.navigate('/settings/widgets')}
-      />
-    </Card>
+    <>
+      <AccountSettings />
+      <SubscriptionSettings />
+      <DeviceSettings />
+      <Section title="Widgets">
+        <Card>
+          <Row
+            leading={<IconTile icon={LayoutGrid} color="warning" />}
+            title="Add a widget"
+            subtitle="Traffic on your home screen"
+            onPress={() => router.navigate('/settings/widgets')}
+          />
+        </Card>
+      </Section>
+      <Section title="About">
+        <AboutSettings hasPrivacyLink />
+      </Section>
+    </>
   );
 }
 
 export function SettingsScreen(): ReactNode {
   const isWide = useIsWideLayout();
-  const [selectedSection, setSelectedSection] = useState<
-    (typeof SECTIONS)[number]
-  >(SECTIONS[0]);
+  const [selectedPane, setSelectedPane] = useState<SettingsPane>(
+    SETTINGS_PANES[0],
+  );
 
-  const sectionMenu = (
+  const paneMenu = (
     <Card>
-      {SECTIONS.map(section => (
+      {SETTINGS_PANES.map(pane => (
         <Row
-          key={section.title}
-          leading={<IconTile icon={section.icon} color={section.color} />}
-          title={section.title}
-          subtitle={section.summary}
-          isHighlighted={section === selectedSection}
-          onPress={() => setSelectedSection(section)}
+          key={pane.title}
+          leading={<IconTile icon={pane.icon} color={pane.color} />}
+          title={pane.title}
+          subtitle={pane.summary}
+          isHighlighted={pane === selectedPane}
+          onPress={() => setSelectedPane(pane)}
         />
       ))}
     </Card>
   );
-  const allSections = SECTIONS.map(({ title, Content }) => (
-    <Section key={title} title={title}>
-      <Content />
-    </Section>
-  ));
 
   return (
     <Screen>
@@ -111,15 +73,15 @@ export function SettingsScreen(): ReactNode {
               </Text>
             </View>
             <ScreenScrollView>
-              {isWide ? sectionMenu : allSections}
+              {isWide ? paneMenu : <AllSections />}
             </ScreenScrollView>
           </>
         }
         detail={
-          <View className="w-full max-w-[640px] flex-1 self-center">
-            <ScreenHeader isPane title={selectedSection.title} />
+          <View key={selectedPane.title} className="flex-1">
+            <ScreenHeader isPane title={selectedPane.title} />
             <ScreenScrollView>
-              <selectedSection.Content />
+              <selectedPane.Content />
             </ScreenScrollView>
           </View>
         }

@@ -13,6 +13,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
 import { useRestorePurchases } from '@/hooks/useBilling';
 import { usePaywall } from '@/hooks/usePro';
 import { useStores } from '@/hooks/useRuntime';
@@ -49,38 +50,40 @@ export function SubscriptionSettings(): ReactNode {
   }
 
   return (
-    <Card>
-      {plan === 'none' ? (
+    <Section title="Subscription">
+      <Card>
+        {plan === 'none' ? (
+          <Row
+            leading={planTile}
+            title="Free"
+            subtitle={`${FREE_ZONE_LIMIT} domains, 1\u00a0account, 1\u00a0widget`}
+            trailing={<Badge label="Upgrade" color="pro" />}
+            onPress={openPaywall}
+          />
+        ) : (
+          <Row
+            leading={planTile}
+            title={`Pro · ${PLAN_NAMES[plan]}`}
+            subtitle={describePeriod(entitlement)}
+          />
+        )}
+        {(plan === 'monthly' || plan === 'annual') && (
+          <Row
+            role="link"
+            leading={<IconTile icon={CreditCard} color="muted" />}
+            title="Manage subscription"
+            trailing={<Icon icon={ExternalLink} color="muted" size={16} />}
+            onPress={() => openURL(SUBSCRIPTIONS_URL)}
+          />
+        )}
         <Row
-          leading={planTile}
-          title="Free"
-          subtitle={`${FREE_ZONE_LIMIT} domains, 1 account, 1 widget`}
-          trailing={<Badge label="Upgrade" color="pro" />}
-          onPress={openPaywall}
+          leading={<IconTile icon={RotateCcw} color="muted" />}
+          title={restore.isPending ? 'Restoring…' : 'Restore purchases'}
+          trailing={null}
+          isDisabled={restore.isPending}
+          onPress={restorePurchases}
         />
-      ) : (
-        <Row
-          leading={planTile}
-          title={`Pro · ${PLAN_NAMES[plan]}`}
-          subtitle={describePeriod(entitlement)}
-        />
-      )}
-      {(plan === 'monthly' || plan === 'annual') && (
-        <Row
-          role="link"
-          leading={<IconTile icon={CreditCard} color="muted" />}
-          title="Manage subscription"
-          trailing={<Icon icon={ExternalLink} color="muted" size={16} />}
-          onPress={() => openURL(SUBSCRIPTIONS_URL)}
-        />
-      )}
-      <Row
-        leading={<IconTile icon={RotateCcw} color="muted" />}
-        title={restore.isPending ? 'Restoring…' : 'Restore purchases'}
-        trailing={null}
-        isDisabled={restore.isPending}
-        onPress={restorePurchases}
-      />
-    </Card>
+      </Card>
+    </Section>
   );
 }

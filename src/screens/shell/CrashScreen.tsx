@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { ScrollView, useColorScheme } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorIllustration } from '@/components/illustrations/ErrorIllustration';
@@ -14,7 +14,7 @@ export function CrashScreen({ retry }: Props): ReactNode {
   return (
     <ColorSchemeContext value={scheme}>
       <ThemedView className="flex-1">
-        <View className="flex-1 bg-background">
+        <ScrollView className="bg-background" contentContainerClassName="grow">
           <EmptyState
             illustration={<ErrorIllustration />}
             title="Something went wrong"
@@ -22,7 +22,7 @@ export function CrashScreen({ retry }: Props): ReactNode {
           >
             <Button label="Try again" onPress={retry} />
           </EmptyState>
-        </View>
+        </ScrollView>
       </ThemedView>
     </ColorSchemeContext>
   );

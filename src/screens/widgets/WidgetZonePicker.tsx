@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Badge } from '@/components/Badge';
 import { CardList } from '@/components/CardList';
 import { NoMatches } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { LetterTile } from '@/components/LetterTile';
+import { ProBadge } from '@/components/ProBadge';
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/Section';
@@ -44,8 +43,7 @@ export function WidgetZonePicker({
     .filter(section => section.items.length > 0);
 
   function renderTrailing({ key, content }: WidgetZoneOption): ReactNode {
-    if (content.state === 'locked')
-      return <Badge icon={Lock} label="Pro" color="pro" />;
+    if (content.state === 'locked') return <ProBadge />;
     return key === selectedKey ? <Icon icon={Check} color="primary" /> : null;
   }
 
