@@ -50,11 +50,11 @@ test('an address used in 40 of 300 zones is replaced in 6 taps plus typing', asy
   await app.open('/', { logins: ['large'] });
 
   await page.getByLabel(SEARCH_LABEL).click();
-  await page.keyboard.insertText(OLD_ADDRESS);
+  await page.keyboard.type(OLD_ADDRESS);
   await app.pressButton('Search all domains');
   await app.pressButton('Replace in 80 records');
   await expect(page.getByLabel('New IPv4 address')).toBeFocused();
-  await page.keyboard.insertText(NEW_ADDRESS);
+  await page.keyboard.type(NEW_ADDRESS);
   await app.pressButton('Review changes');
   await app.pressButton('Apply 80 changes');
   await expect(page.getByText('Saved in 40 domains')).toBeVisible();

@@ -53,6 +53,8 @@ export function createTransport(options: TransportOptions): Transport {
     adapter: options.httpAdapter,
     timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
     validateStatus: null,
+    // Keeps responses, some of which hold variable values, out of the system's HTTP cache.
+    headers: { 'Cache-Control': 'no-store' },
   });
   const limitReads = pLimit(MAX_CONCURRENT_READS);
   const backoffs = {

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '@/theme/layout';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 export type CardSection<Item> = {
@@ -102,6 +103,7 @@ export function CardList<Item>({
       keyExtractor={cell => cell.key}
       getItemType={cell => cell.kind}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}

@@ -22,3 +22,16 @@ export function OfflineBanner({ updatedAt, className }: Props): ReactNode {
     />
   );
 }
+
+/** Explains a disabled write control. `verb` names the action, such as "save". */
+export function OfflineWriteBanner({ verb }: { verb: string }): ReactNode {
+  const isOffline = useIsOffline();
+  return (
+    isOffline && (
+      <Banner
+        icon={WifiOff}
+        text={`Offline · you can ${verb} when you’re back online`}
+      />
+    )
+  );
+}

@@ -19,6 +19,8 @@ export const TECHNICAL_INPUT_PROPS = {
 export type TextFieldProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> & {
   label: string;
   error?: string;
+  /** Marks the field when its message is shown elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   /** For sentences. By default the field is technical: monospaced, with no automatic correction. */
   isProse?: boolean;
@@ -31,6 +33,7 @@ export type TextFieldProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> & {
 export function TextField({
   label,
   error,
+  isInvalid = Boolean(error),
   hint,
   isProse,
   trailing,
@@ -50,7 +53,7 @@ export function TextField({
       <View
         className={clsx(
           'flex-row items-center rounded-field border bg-surface',
-          error ? 'border-danger' : validBorderClass,
+          isInvalid ? 'border-danger' : validBorderClass,
         )}
       >
         <TextInput

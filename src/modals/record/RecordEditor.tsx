@@ -1,10 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
-import { Banner } from '@/components/Banner';
+import { OfflineWriteBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { FormField } from '@/components/FormField';
@@ -100,12 +99,7 @@ export function RecordEditor({ zone, record }: Props): ReactNode {
   const footer = (
     <>
       <FieldError message={editor.formError} />
-      {isOffline && (
-        <Banner
-          icon={WifiOff}
-          text="Offline · you can save when you’re back online"
-        />
-      )}
+      <OfflineWriteBanner verb="save" />
       <View className="flex-row gap-2">
         {original && (
           <IconButton

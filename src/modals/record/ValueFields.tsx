@@ -29,15 +29,6 @@ const INPUT_PROPS: Partial<Record<FieldKind, Partial<TextFieldProps>>> = {
 
 type Props = { control: Control<RecordForm>; type: string };
 
-function ErrorOutline(): ReactNode {
-  return (
-    <View
-      pointerEvents="none"
-      className="absolute -inset-px rounded-field border border-danger"
-    />
-  );
-}
-
 /** The type's number fields share a row. They are too narrow for a message, so their errors follow the row. */
 export function ValueFields({ control, type }: Props): ReactNode {
   const { errors } = useFormState({ control });
@@ -61,7 +52,7 @@ export function ValueFields({ control, type }: Props): ReactNode {
                 key={props.name}
                 {...props}
                 error={undefined}
-                trailing={error !== undefined && <ErrorOutline />}
+                isInvalid={error !== undefined}
                 keyboardType="number-pad"
                 className="min-w-[84px] flex-1"
               />

@@ -1,9 +1,8 @@
 import { Redirect, useNavigation } from 'expo-router';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
+import { OfflineWriteBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/Button';
 import { Card, CardBlock } from '@/components/Card';
 import { FormField } from '@/components/FormField';
@@ -79,12 +78,7 @@ function ReplaceForm({ oldTarget }: { oldTarget: Target }): ReactNode {
           <ProgressBar label="Checking domains" {...progress} />
         </View>
       )}
-      {isOffline && (
-        <Banner
-          icon={WifiOff}
-          text="Offline · you can continue when you’re back online"
-        />
-      )}
+      <OfflineWriteBanner verb="continue" />
       <Button
         label="Review changes"
         isLoading={isSubmitting}

@@ -1,9 +1,8 @@
 import { Redirect } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
+import { OfflineWriteBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ModalScreen } from '@/components/ModalScreen';
@@ -113,12 +112,7 @@ function Review({ review }: { review: DnsReview }): ReactNode {
       }
       footer={
         <>
-          {isOffline && (
-            <Banner
-              icon={WifiOff}
-              text="Offline · you can continue when you’re back online"
-            />
-          )}
+          <OfflineWriteBanner verb="continue" />
           {renderButtons()}
         </>
       }

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Undo from 'lucide-react-native/icons/undo-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
+import { OfflineWriteBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/Button';
 import { CardList, type CardSection } from '@/components/CardList';
 import { ChangeRow } from '@/components/ChangeRow';
@@ -97,12 +97,7 @@ function EntryDetail({ entry, isIncomplete }: EntryDetailProps): ReactNode {
 
   const header = (
     <View className="gap-3 pb-3">
-      {isOffline && canUndo && (
-        <Banner
-          icon={WifiOff}
-          text="Offline · you can undo when you’re back online"
-        />
-      )}
+      {canUndo && <OfflineWriteBanner verb="undo" />}
       <Notice
         icon={icon}
         color={color}
