@@ -3,7 +3,7 @@ import { EVENT_ZONE_NAME, setEventCount } from './support/firewallEvents';
 import { expect, test } from './support/test';
 
 function getEventRow(page: Page, eventNumber: number) {
-  return page.getByRole('button', { name: ` /${eventNumber} from ` });
+  return page.getByRole('button', { name: ` /${eventNumber}, ` });
 }
 
 function getListHeight(page: Page) {

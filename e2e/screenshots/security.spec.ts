@@ -11,7 +11,7 @@ for (const deviceName of DEVICE_NAMES) {
       await capture('security');
 
       await app
-        .getButton(/ event: /)
+        .getButton(/^Firewall event: /)
         .first()
         .click();
       await capture('security-event');
@@ -56,7 +56,7 @@ test('more than a page of new events', async ({
 }) => {
   setEventCount(cloudflare, 3);
   await app.openZone(EVENT_ZONE_NAME, 'security');
-  await expect(app.getButton(/ event: /)).toHaveCount(3);
+  await expect(app.getButton(/^Firewall event: /)).toHaveCount(3);
 
   setEventCount(cloudflare, 300);
   await page.evaluate(() =>
@@ -76,7 +76,7 @@ test('blocking an address', async ({ app, capture }) => {
   await app.openZone('northwind.example', 'security');
   await app.fillField('IP or Ray ID', '2001:db8:85a3:91c2:7d10:8a2e:370:7334');
   await app
-    .getButton(/ from 2001:db8:85a3/)
+    .getButton(/, 2001:db8:85a3/)
     .first()
     .click();
   await app.pressButton('Block this IP');
@@ -87,7 +87,7 @@ test('blocking an address', async ({ app, capture }) => {
   await capture('security-blocked');
 
   await app
-    .getButton(/ event: /)
+    .getButton(/^Firewall event: /)
     .first()
     .click();
   await capture('security-event-blocked');
@@ -144,7 +144,7 @@ test('errors', async ({ app, capture }) => {
 
 test('offline', async ({ app, capture }) => {
   await app.openZone('northwind.example', 'security');
-  await expect(app.getButton(/ event: /).first()).toBeVisible();
+  await expect(app.getButton(/^Firewall event: /).first()).toBeVisible();
   await app.setConnected(false);
   await capture('security-offline');
 });
