@@ -1,6 +1,10 @@
 import { listAuditEntries } from '@/cloudflare/auditLogs';
 import { SSL_MODE_SETTING, updateZoneSetting } from '@/cloudflare/zoneSettings';
-import { describeActor, describeSubject } from '@/modals/activity/auditLabels';
+import {
+  describeAction,
+  describeActor,
+  describeSubject,
+} from '@/modals/activity/auditLabels';
 import { createTestClient, getFakeZone } from '../support/fakeCloudflare';
 
 function getZoneReference() {
@@ -81,16 +85,28 @@ it.each([
   expect(describeActor(await parseEntry({ actor }))).toBe(expected);
 });
 
+it.each([
+  ['Create IP Access Rule', 'Create IP access rule'],
+  ['Update Worker Route', 'Update Worker route'],
+  ['Change WebSockets setting', 'Change WebSockets setting'],
+  [null, 'Change'],
+])('titles the action %j as "%s"', async (description, expected) => {
+  const entry = await parseEntry({ action: { description } });
+
+  expect(describeAction(entry)).toBe(expected);
+});
+
 const RECORD = { type: 'A', name: 'www.example.com', ttl: 1 };
 
 it.each([
   ['A record “www”', RECORD],
   ['A record “www” and 2 more', { deletes: [RECORD], posts: [RECORD, RECORD] }],
   [
-    'Security level: under attack',
+    'Security level: Under attack',
     { id: 'security_level', value: 'under_attack', editable: true },
   ],
-  ['Status: paused', { paused: true, name_servers: [] }],
+  ['SSL mode: Full (strict)', { id: 'ssl', value: 'strict', editable: true }],
+  ['Status: Paused', { paused: true, name_servers: [] }],
 ])('describes a logged response as %s', async (expected, response) => {
   const { subject } = await parseEntry({ resource: { response } });
 

@@ -1,7 +1,7 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@dev/fake-cloudflare/fixtures/trafficProfiles';
 import { addFault, getFakeZone } from '../support/fakeCloudflare';
+import { runPollTimers } from '../support/polling';
 import { pressButton, renderZone } from '../support/renderApp';
 import { updateTrafficProfile } from '../support/traffic';
 
@@ -18,6 +18,12 @@ it('opens Analytics from the traffic card with the chart already loaded', async 
   expect(
     await screen.findByLabelText('Requests chart, last 24 hours'),
   ).toBeOnTheScreen();
+});
+
+it('shows a dash for the cache ratio of a zone without traffic', async () => {
+  await renderZone('oldshop.example', 'overview');
+
+  expect(await screen.findByText('–')).toBeOnTheScreen();
 });
 
 it('explains the codes of an ongoing incident', async () => {
@@ -97,8 +103,7 @@ it('reports a failed check instead of implying a healthy zone', async () => {
   ).toBeOnTheScreen();
 });
 
-it('updates the incident when the refetch interval elapses', async () => {
-  const setIntervalSpy = jest.spyOn(timeoutManager, 'setInterval');
+it('updates the incident every minute', async () => {
   await renderZone('bluefern.example', 'overview');
   await screen.findByText('Visitors are getting errors');
   updateTrafficProfile('bluefern.example', {
@@ -110,7 +115,7 @@ it('updates the incident when the refetch interval elapses', async () => {
     },
   });
 
-  for (const [callback] of [...setIntervalSpy.mock.calls]) callback();
+  runPollTimers(60_000);
 
   expect(
     await screen.findByText('100% of requests failed in the last hour'),

@@ -34,6 +34,28 @@ describe('Purge everything', () => {
     expect(getRequests('/purge_cache')).toEqual([]);
   });
 
+  it('shows an error toast and keeps the confirmation open after a server error', async () => {
+    addFault({ kind: 'server_error', path: '/purge_cache' });
+    await renderZone('kiln.example', 'cache');
+
+    await confirmPurge('Purge everything');
+
+    expect(
+      await screen.findByText(/^Cloudflare had a problem/),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Purge everything?')).toBeOnTheScreen();
+  });
+
+  it('is enabled while development mode is still loading', async () => {
+    addFault({ kind: 'no_response', path: '/development_mode' });
+    await renderZone('kiln.example', 'cache');
+
+    expect(
+      await screen.findByRole('button', { name: 'Purge everything' }),
+    ).toBeEnabled();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('names the missing permission', async () => {
     await renderZone('kiln.example', 'cache', { logins: ['dnsOnly'] });
 

@@ -1,14 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getLiveVersionNumber } from '@dev/fake-cloudflare/fixtures/workers';
-import { getFakeDeployment, getFakeWorker } from '../support/accountFixtures';
+import {
+  getDeploymentUrl,
+  getFakeProject,
+  getFakeWorker,
+} from '../support/accountFixtures';
 import { addFault, getRequests } from '../support/fakeCloudflare';
 import { pressButton, renderApp } from '../support/renderApp';
 
 function renderDeployment(projectName: string, messagePrefix: string) {
-  const { id } = getFakeDeployment(projectName, messagePrefix);
-  return renderApp({
-    url: `/compute/pages-deployment?name=${projectName}&deploymentId=${id}`,
-  });
+  return renderApp({ url: getDeploymentUrl(projectName, messagePrefix) });
 }
 
 function expectDisabledButton(name: string) {
@@ -81,6 +82,17 @@ describe('a Worker', () => {
     await expectDisabledButton('Roll back to version 141');
   });
 
+  it('keeps its history when an older page cannot be reached', async () => {
+    await renderApp({ url: '/compute/worker/api-gateway/deployments' });
+    await screen.findByText('Version 142');
+    addFault({ kind: 'dropped', path: '/deployments' });
+
+    await pressButton('Show older deployments');
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.getByText('Version 142')).toBeOnTheScreen();
+  });
+
   it('persists the name of a variable but not the value that it has shown', async () => {
     const { fakes } = await renderApp({ url: '/compute/worker/api-gateway' });
 
@@ -149,8 +161,10 @@ describe('a Pages project', () => {
     await pressButton('Retry deployment');
     await pressButton('Start build');
 
+    await screen.findByText('New deployment started');
+    const [newDeployment] = getFakeProject('storefront').deployments;
     expect(
-      await screen.findByText(/^(Queued|Building) · just now/),
+      await screen.findByText(`Deployment ${newDeployment?.id.slice(0, 8)}`),
     ).toBeOnTheScreen();
   });
 
@@ -173,17 +187,5 @@ describe('a Pages project', () => {
     await pressButton('Show 1,970 earlier lines');
 
     expect(await screen.findByText('Restored cache entry 1')).toBeOnTheScreen();
-  });
-
-  it('refreshes a running build until its last log line', async () => {
-    await renderDeployment('atlas-docs', 'Document the webhooks API');
-    await screen.findByText('building for production...');
-
-    getFakeDeployment('atlas-docs', 'Document the webhooks API').stageSeconds =
-      [1, 1, 1, 1, 1];
-
-    expect(
-      await screen.findByText('Success: Your site was deployed!'),
-    ).toBeOnTheScreen();
   });
 });

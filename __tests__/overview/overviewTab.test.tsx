@@ -39,7 +39,7 @@ describe('health', () => {
     await screen.findByText('Couldn’t load the certificate');
 
     clearFaults();
-    await pressButton('Check again');
+    await pressButton('Retry');
 
     expect(await screen.findByText('All good')).toBeOnTheScreen();
   });
@@ -52,6 +52,17 @@ describe('health', () => {
         'This token lacks permission Zone › SSL and Certificates › Read',
       ),
     ).toBeOnTheScreen();
+  });
+
+  it('hides a cached SSL mode once its permission is lost', async () => {
+    const { runtime } = await renderZone('northwind.example', 'overview');
+    await screen.findByText('SSL: Full (strict)');
+    addFault({ kind: 'forbidden', path: '/settings/ssl' });
+
+    await runtime.queryCache.queryClient.invalidateQueries();
+
+    await screen.findByText(/lacks permission Zone › Zone Settings/);
+    expect(screen.queryByText('SSL: Full (strict)')).toBeNull();
   });
 
   it('is shown from the cache after an offline restart', async () => {

@@ -1,7 +1,7 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { addFault, clearFaults, getRequests } from '../support/fakeCloudflare';
+import { listPollTimers, runPollTimers } from '../support/polling';
 import {
   fillField,
   pressButton,
@@ -17,25 +17,6 @@ import {
 import { EVENT_ROW_NAME, findEventRows, openFirstEvent } from './support';
 
 const END_OF_LIST = /^No more events in the last 7 days/;
-
-const setIntervalSpy = jest.spyOn(timeoutManager, 'setInterval');
-const clearIntervalSpy = jest.spyOn(timeoutManager, 'clearInterval');
-
-/** Returns the callbacks of the 30 s intervals that are running. */
-function getRefreshCallbacks() {
-  const { calls, results } = setIntervalSpy.mock;
-  const clearedIds = clearIntervalSpy.mock.calls.flat();
-  return calls
-    .filter(
-      ([, delayMs], index) =>
-        delayMs === 30_000 && !clearedIds.includes(results[index]?.value),
-    )
-    .map(([callback]) => callback);
-}
-
-function runRefreshIntervals() {
-  act(() => getRefreshCallbacks().forEach(callback => callback()));
-}
 
 async function renderEvents() {
   const app = await renderZone(ZONE_NAME, 'security');
@@ -54,9 +35,9 @@ describe('refresh', () => {
     await renderEvents();
     addFakeEvents([buildFakeEvent(1, { clientRequestPath: '/new' })]);
 
-    runRefreshIntervals();
+    runPollTimers(30_000);
 
-    expect(await findEventRows(/\/new from/)).toHaveLength(1);
+    expect(await findEventRows(/\/new, /)).toHaveLength(1);
   });
 
   it('stops while another screen covers the list', async () => {
@@ -65,7 +46,7 @@ describe('refresh', () => {
     await openFirstEvent();
     await screen.findByText('Firewall event');
 
-    expect(getRefreshCallbacks()).toEqual([]);
+    expect(listPollTimers()).toEqual([]);
   });
 
   it('keeps the rows and stops saying Live when a refresh fails', async () => {
@@ -73,7 +54,7 @@ describe('refresh', () => {
     await renderEvents();
     addFault({ kind: 'server_error', path: '/graphql' });
 
-    runRefreshIntervals();
+    runPollTimers(30_000);
 
     expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
     expect(await findEventRows()).toHaveLength(3);
@@ -127,7 +108,7 @@ describe('search', () => {
 
     await fillField('IP or Ray ID', '8f2c41d07be39a56-AMS');
 
-    await findEventRows(/\/reported from/);
+    await findEventRows(/\/reported, /);
     expect(await findEventRows()).toHaveLength(1);
   });
 
@@ -167,6 +148,17 @@ describe('states', () => {
     expect(await screen.findByText(/sees no traffic/)).toBeOnTheScreen();
   });
 
+  it('loads on Retry after a server error', async () => {
+    addFault({ kind: 'server_error', path: '/graphql' });
+    await renderZone(ZONE_NAME, 'security');
+    await screen.findByText('Couldn’t load this');
+    clearFaults();
+
+    await pressButton('Retry');
+
+    expect(await findEventRows()).not.toHaveLength(0);
+  });
+
   it('names the missing permission', async () => {
     await renderZone(ZONE_NAME, 'security', { logins: ['dnsOnly'] });
 
@@ -200,7 +192,7 @@ describe('without Pro', () => {
   it('does not refresh on an interval', async () => {
     await renderFreeEvents();
 
-    expect(getRefreshCallbacks()).toEqual([]);
+    expect(listPollTimers()).toEqual([]);
   });
 
   it('refreshes on a pull', async () => {

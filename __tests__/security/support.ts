@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-export const EVENT_ROW_NAME = / event: /;
+export const EVENT_ROW_NAME = /^Firewall event: /;
 
 export function findEventRows(name: RegExp = EVENT_ROW_NAME) {
   return screen.findAllByRole('button', { name });

@@ -32,6 +32,11 @@ export function getFakeDeployment(projectName: string, messagePrefix: string) {
   return deployment;
 }
 
+export function getDeploymentUrl(projectName: string, messagePrefix: string) {
+  const { id } = getFakeDeployment(projectName, messagePrefix);
+  return `/compute/pages-deployment?name=${projectName}&deploymentId=${id}`;
+}
+
 /** Refers to a Worker or Pages project of the Northwind account. */
 export function buildReference(kind: ComputeKind, name: string) {
   return { accountId: getFakeAccount().id, kind, name };

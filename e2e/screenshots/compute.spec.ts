@@ -28,19 +28,18 @@ for (const deviceName of DEVICE_NAMES) {
 
 test('Worker sections and history', async ({ app, page, capture }) => {
   await app.open('/compute/worker/api-gateway');
-  await app.getButton('All deployments').scrollIntoViewIfNeeded();
+  await app.getButton('See all deployments').scrollIntoViewIfNeeded();
   await capture('worker-triggers');
 
   await app.pressButton('Show values');
   await page.getByText('nodejs_compat').scrollIntoViewIfNeeded();
   await capture('worker-bindings');
 
-  await app.pressButton('All deployments');
-  // The skeleton of the next page stands at the end of the list.
-  await capture('worker-history', { isLoading: true });
+  await app.pressButton('See all deployments');
+  await capture('worker-history');
 
   await app.pressButton(/^Version 136/);
-  await capture('worker-version-menu', { isLoading: true });
+  await capture('worker-version-menu');
 });
 
 test('Worker whose secrets have changed', async ({ app, page, capture }) => {
@@ -72,7 +71,7 @@ test('Pages configuration and rollback', async ({ app, page, capture }) => {
   await page.getByText('Root directory').scrollIntoViewIfNeeded();
   await capture('pages-configuration');
 
-  await app.pressButton('All deployments');
+  await app.pressButton('See all deployments');
   await capture('pages-history');
 
   await app.pressButton(/^Launch the winter sale/);

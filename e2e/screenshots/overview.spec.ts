@@ -87,7 +87,7 @@ test('activity', async ({ app, capture }) => {
   await app.open(getActivityUrl('northwind.example'));
   await capture('activity');
 
-  await app.pressButton(/under attack/);
+  await app.pressButton(/Under attack/);
   await capture('activity-entry');
 });
 

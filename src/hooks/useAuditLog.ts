@@ -2,7 +2,6 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
-  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {
   listAuditEntries,
@@ -11,6 +10,7 @@ import {
   type AuditPageQuery,
 } from '@/cloudflare/auditLogs';
 import type { Zone } from '@/cloudflare/zones';
+import { toPagedQuery, type PagedQuery } from '@/query/pagedQuery';
 import { useSession } from './useSession';
 
 function selectEntries({ pages }: InfiniteData<AuditPage>): AuditEntry[] {
@@ -21,9 +21,9 @@ function selectEntries({ pages }: InfiniteData<AuditPage>): AuditEntry[] {
 export function useAuditLog(
   zone: Zone,
   { refetchOnMount = true } = {},
-): UseInfiniteQueryResult<AuditEntry[]> {
+): PagedQuery<AuditEntry> {
   const { credential, client } = useSession();
-  return useInfiniteQuery<
+  const query = useInfiniteQuery<
     AuditPage,
     Error,
     AuditEntry[],
@@ -38,4 +38,5 @@ export function useAuditLog(
     select: selectEntries,
     refetchOnMount,
   });
+  return toPagedQuery(query);
 }

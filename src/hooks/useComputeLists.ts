@@ -3,7 +3,6 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { ComputeKind } from '@/cloudflare/compute';
 import { isDeploymentInProgress } from '@/cloudflare/pagesDeployments';
 import {
@@ -11,6 +10,7 @@ import {
   type PagesSummary,
 } from '@/cloudflare/pagesProjects';
 import { listWorkers, type WorkerSummary } from '@/cloudflare/workers';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useSession } from './useSession';
 
 export const COMPUTE_LIST_KEY = 'compute-list';
@@ -38,12 +38,12 @@ export function usePagesProjects(
   accountId: string,
 ): UseQueryResult<PagesSummary[]> {
   const { credential, client } = useSession();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useQuery({
     queryKey: getComputeListKey(credential.id, accountId, 'pages'),
     queryFn: ({ signal }) => listPagesProjects(client, accountId, signal),
     refetchInterval: ({ state: { data: projects = [] } }) =>
-      isFocused &&
+      isVisible &&
       projects.some(project =>
         isDeploymentInProgress(project.latestDeployment),
       ) &&

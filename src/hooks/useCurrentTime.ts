@@ -1,16 +1,24 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
-/** Returns epoch milliseconds, updated every `intervalMs` while the screen is focused. */
-export function useCurrentTime(intervalMs: number): number {
+// Short enough for text that counts whole minutes.
+const DEFAULT_INTERVAL_MS = 15_000;
+
+/**
+ * Returns epoch milliseconds, updated when the screen gains focus and every `intervalMs` while it has it.
+ * Rendered text must use this, not `Date.now()`: React Compiler would memoize the first result.
+ */
+export function useCurrentTime(intervalMs = DEFAULT_INTERVAL_MS): number {
   const [now, setNow] = useState(Date.now);
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const interval = setInterval(() => setNow(Date.now()), intervalMs);
-    return () => clearInterval(interval);
-  }, [isFocused, intervalMs]);
+  useFocusEffect(
+    useCallback(() => {
+      const updateTime = (): void => setNow(Date.now());
+      updateTime();
+      const interval = setInterval(updateTime, intervalMs);
+      return () => clearInterval(interval);
+    }, [intervalMs]),
+  );
 
   return now;
 }

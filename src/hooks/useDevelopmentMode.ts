@@ -5,14 +5,12 @@ import {
   DEVELOPMENT_MODE_SETTING,
   type DevelopmentModeSetting,
 } from '@/cloudflare/zoneSettings';
-import { formatTimeLeft } from '@/lib/formatTimeLeft';
+import { formatTimeLeft } from '@/lib/formatTime';
 import { useCurrentTime } from './useCurrentTime';
 import { useConfirm } from './useSheets';
 import { useToast } from './useToast';
 import { useWrite } from './useWrite';
 import { useZoneSetting, useZoneSettingRequests } from './useZoneSettings';
-
-const COUNTDOWN_INTERVAL_MS = 15_000;
 
 export type DevelopmentMode = {
   query: UseQueryResult<DevelopmentModeSetting>;
@@ -36,10 +34,7 @@ export function useDevelopmentMode(zone: Zone): DevelopmentMode {
   const wasOnWhenFetched = query.data?.isOn ?? false;
   const endsAt = query.data?.endsAt;
   // `endsAt` dates from the last response, which can be newer than the last tick.
-  const now = Math.max(
-    useCurrentTime(COUNTDOWN_INTERVAL_MS),
-    query.dataUpdatedAt,
-  );
+  const now = Math.max(useCurrentTime(), query.dataUpdatedAt);
   const isOn = wasOnWhenFetched && (endsAt === undefined || endsAt > now);
 
   async function setMode(value: 'on' | 'off'): Promise<void> {

@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import {
   addNewestPage,
   addOlderPage,
@@ -12,7 +11,7 @@ import {
 } from '@/cloudflare/firewallEvents';
 import { MEMORY_ONLY } from '@/query/queryCache';
 import type { QueryStatus } from '@/query/queryStatus';
-import { useLockStatus } from './useLock';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useIsPro } from './usePro';
 import { useSession } from './useSession';
 
@@ -39,8 +38,7 @@ export function useFirewallEvents(
   const { credential, client } = useSession();
   const queryClient = useQueryClient();
   const isPro = useIsPro();
-  const isFocused = useIsFocused();
-  const isUnlocked = useLockStatus() === 'open';
+  const isVisible = useIsScreenVisible();
   const queryKey = [...getFeedKeyPrefix(credential.id, zoneId), filter];
 
   const feedQuery = useQuery<EventFeed>({
@@ -52,7 +50,7 @@ export function useFirewallEvents(
     },
     // Structural sharing compares by index, so it would copy every event that a new one has shifted.
     structuralSharing: false,
-    enabled: isFocused && isUnlocked,
+    enabled: isVisible,
     refetchInterval: ({ state }) =>
       isPro && state.data !== undefined && REFRESH_INTERVAL_MS,
   });

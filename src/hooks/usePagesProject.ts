@@ -1,5 +1,4 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { ComputeReference } from '@/cloudflare/compute';
 import {
   getPagesBuildLog,
@@ -14,22 +13,21 @@ import {
   type PagesDomain,
   type PagesProject,
 } from '@/cloudflare/pagesProjects';
+import type { PagedQuery } from '@/query/pagedQuery';
 import {
   DEPLOYMENT_POLL_INTERVAL_MS,
   SENSITIVE_QUERY,
   useComputeQuery,
 } from './useComputeQuery';
-import {
-  useDeploymentHistory,
-  type DeploymentHistory,
-} from './useDeploymentHistory';
+import { useDeploymentHistory } from './useDeploymentHistory';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 function getPollInterval(
-  isFocused: boolean,
+  isVisible: boolean,
   deployment: PagesDeployment | undefined,
 ): number | false {
   return (
-    isFocused &&
+    isVisible &&
     isDeploymentInProgress(deployment) &&
     DEPLOYMENT_POLL_INTERVAL_MS
   );
@@ -38,10 +36,10 @@ function getPollInterval(
 export function usePagesProject(
   project: ComputeReference,
 ): UseQueryResult<PagesProject> {
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useComputeQuery(project, ['project'], getPagesProject, {
     refetchInterval: ({ state }) =>
-      getPollInterval(isFocused, state.data?.latestDeployment),
+      getPollInterval(isVisible, state.data?.latestDeployment),
   });
 }
 
@@ -53,7 +51,7 @@ export function usePagesDomains(
 
 export function usePagesDeployments(
   project: ComputeReference,
-): DeploymentHistory<PagesDeployment> {
+): PagedQuery<PagesDeployment> {
   return useDeploymentHistory<PagesDeployment>(
     project,
     listPagesDeployments,
@@ -65,13 +63,13 @@ export function usePagesDeployment(
   project: ComputeReference,
   deploymentId: string,
 ): UseQueryResult<PagesDeployment> {
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useComputeQuery(
     project,
     ['deployment', deploymentId],
     (client, reference, signal) =>
       getPagesDeployment(client, reference, deploymentId, signal),
-    { refetchInterval: ({ state }) => getPollInterval(isFocused, state.data) },
+    { refetchInterval: ({ state }) => getPollInterval(isVisible, state.data) },
   );
 }
 
@@ -79,7 +77,7 @@ export function usePagesBuildLog(
   project: ComputeReference,
   deployment: PagesDeployment,
 ): UseQueryResult<string[]> {
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useComputeQuery(
     project,
     // With the status in the key, the last lines are fetched after polling has stopped.
@@ -89,7 +87,7 @@ export function usePagesBuildLog(
     {
       ...SENSITIVE_QUERY,
       placeholderData: keepPreviousData,
-      refetchInterval: getPollInterval(isFocused, deployment),
+      refetchInterval: getPollInterval(isVisible, deployment),
     },
   );
 }

@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import {
   getTiming,
   type Timing,
@@ -12,6 +11,7 @@ import {
   type TrafficRange,
 } from '@/cloudflare/traffic';
 import { MEMORY_ONLY } from '@/query/queryCache';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useSession } from './useSession';
 
 // Cloudflare allows a user 300 GraphQL queries per 5 minutes.
@@ -56,12 +56,12 @@ export function useTiming(
 
 export function useIncident(zoneId: string): UseQueryResult<Incident | null> {
   const { credential, client } = useSession();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   return useQuery({
     // A persisted incident would reappear at the next launch, long after it ended.
     ...MEMORY_ONLY,
     queryKey: [credential.id, 'incident', zoneId],
     queryFn: ({ signal }) => getIncident(client, zoneId, Date.now(), signal),
-    refetchInterval: isFocused && INCIDENT_REFETCH_INTERVAL_MS,
+    refetchInterval: isVisible && INCIDENT_REFETCH_INTERVAL_MS,
   });
 }

@@ -5,6 +5,7 @@ import {
   SECURITY_LEVEL_SETTING,
   UNDER_ATTACK_LEVEL,
 } from '@/cloudflare/zoneSettings';
+import { formatIdentifier } from '@/lib/formatIdentifier';
 import { useStores } from './useRuntime';
 import { useSession } from './useSession';
 import { useConfirm } from './useSheets';
@@ -58,7 +59,7 @@ export function useUnderAttackMode(zone: Zone): UnderAttackMode {
     await removePreviousLevel(zone.id);
     showToast({
       kind: 'success',
-      message: `Under Attack mode turned off. Security level: ${level.replaceAll('_', ' ')}.`,
+      message: `Under Attack mode turned off. Security level: ${formatIdentifier(level)}.`,
     });
   });
 

@@ -18,13 +18,11 @@ import {
   listWorkerSchedules,
   type WorkerSettings,
 } from '@/cloudflare/workers';
+import type { PagedQuery } from '@/query/pagedQuery';
 import type { QueryStatus } from '@/query/queryStatus';
 import { useWorkers } from './useComputeLists';
 import { useComputeQuery } from './useComputeQuery';
-import {
-  useDeploymentHistory,
-  type DeploymentHistory,
-} from './useDeploymentHistory';
+import { useDeploymentHistory } from './useDeploymentHistory';
 import { useSession } from './useSession';
 import { useZones } from './useZones';
 
@@ -36,7 +34,7 @@ const ROUTES_STALE_TIME_MS = 10 * 60_000;
 
 export function useWorkerDeployments(
   worker: ComputeReference,
-): DeploymentHistory<WorkerDeployment> {
+): PagedQuery<WorkerDeployment> {
   return useDeploymentHistory(worker, listWorkerDeployments);
 }
 

@@ -22,6 +22,19 @@ export function formatDateTime(timestamp: Timestamp): string {
     : `${formatDate(timestamp)}, ${clockTime}`;
 }
 
+/** "28 Dec, 09:12:45", for a time that is compared with logs. */
+export function formatExactTime(timestamp: Timestamp): string {
+  return `${formatDate(timestamp)}, ${dayjs(timestamp).format('HH:mm:ss')}`;
+}
+
+/** "today", "yesterday", then the date. */
+export function formatRelativeDay(timestamp: Timestamp): string {
+  const today = dayjs();
+  if (today.isSame(timestamp, 'day')) return 'today';
+  if (today.subtract(1, 'day').isSame(timestamp, 'day')) return 'yesterday';
+  return formatDate(timestamp);
+}
+
 /** "just now", "12 min ago", "2 h ago", "yesterday", "3 days ago", then the date. */
 export function formatRelativeTime(
   timestamp: Timestamp,
@@ -37,6 +50,16 @@ export function formatRelativeTime(
     .diff(dayjs(timestamp).startOf('day'), 'day');
   if (dayCount <= 1) return 'yesterday';
   return dayCount < 7 ? `${dayCount} days ago` : formatDate(timestamp);
+}
+
+/** "3 h left", "2 h 41 min left", "5 min left". It rounds up, so a running countdown never shows zero. */
+export function formatTimeLeft(remainingMs: number): string {
+  const totalMinutes = Math.ceil(remainingMs / 60_000);
+  const hourCount = Math.floor(totalMinutes / 60);
+  const minuteCount = totalMinutes % 60;
+  if (hourCount === 0) return `${minuteCount} min left`;
+  if (minuteCount === 0) return `${hourCount} h left`;
+  return `${hourCount} h ${minuteCount} min left`;
 }
 
 /** Uses the largest unit that divides `seconds` exactly: "90 s", "5 min", "1 h", "1 d". */

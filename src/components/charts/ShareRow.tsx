@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useColors, type ColorName } from '@/theme/colors';
+import type { ColorName } from '@/theme/colors';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { ShareBar } from './ShareBar';
 
 // Three texts share one line.
 const MAX_FONT_SCALE = 1.4;
@@ -31,7 +32,6 @@ export function ShareRow({
   share,
   color,
 }: Props): ReactNode {
-  const backgroundColor = useColors()[color];
   return (
     <Row
       accessible
@@ -67,13 +67,8 @@ export function ShareRow({
         </View>
       }
       subtitle={
-        <View className="mb-0.5 h-1 rounded-full bg-surface-elevated">
-          {share > 0 && (
-            <View
-              className="h-1 min-w-1 rounded-full"
-              style={{ backgroundColor, width: `${share * 100}%` }}
-            />
-          )}
+        <View className="mb-0.5">
+          <ShareBar segments={[{ share, color }]} height={4} />
         </View>
       }
     />

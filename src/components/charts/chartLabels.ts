@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { sum } from 'es-toolkit/math/sum';
-import { formatClockTime, formatDate } from '@/lib/formatTime';
+import { formatClockTime, formatRelativeDay } from '@/lib/formatTime';
 import { INTERVAL_MS, type Interval } from '@/lib/timeBuckets';
 import { UNIT_FORMATS, type ChartData } from './chartData';
 
@@ -31,13 +31,6 @@ export function listTimeTicks(
   });
 }
 
-function formatLocalDay(timestamp: number): string {
-  const today = dayjs();
-  if (today.isSame(timestamp, 'day')) return 'today';
-  if (today.subtract(1, 'day').isSame(timestamp, 'day')) return 'yesterday';
-  return formatDate(timestamp);
-}
-
 /** "today 01:00–02:00" or "Sat 9 Jan (UTC)". The last bucket ends in "so far". */
 export function formatBucket(
   { timestamps, interval }: Pick<ChartData, 'timestamps' | 'interval'>,
@@ -48,7 +41,7 @@ export function formatBucket(
   if (interval === 'day')
     return `${dayjs.utc(start).format('ddd D MMM')} (UTC)${suffix}`;
   const end = start + INTERVAL_MS.hour;
-  return `${formatLocalDay(start)} ${formatClockTime(start)}–${formatClockTime(end)}${suffix}`;
+  return `${formatRelativeDay(start)} ${formatClockTime(start)}–${formatClockTime(end)}${suffix}`;
 }
 
 /** Formats the element of `values` at `index`, or their sum when `index` is undefined. */

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { Ellipse, Path } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { Illustration, PAINTS } from './Illustration';
 
 export function CacheIllustration(): ReactNode {
   return (
     <Illustration>
-      <Path d="M46 40v62c0 8 16 14 36 14s36-6 36-14V40Z" fill={PAINTS.teal} />
-      <Path d="M46 61c0 8 16 14 36 14s36-6 36-14M46 82c0 8 16 14 36 14s36-6 36-14" />
-      <Ellipse cx={82} cy={40} rx={36} ry={14} fill={PAINTS.white} />
+      <Rect x={56} y={26} width={72} height={62} rx={9} fill={PAINTS.violet} />
+      <Rect x={42} y={42} width={76} height={68} rx={9} fill={PAINTS.white} />
+      <Path
+        d="M42 60v-9a9 9 0 0 1 9-9h58a9 9 0 0 1 9 9v9Z"
+        fill={PAINTS.teal}
+      />
+      <Path d="M56 77h32M56 93h22" />
       <Path d="m131 38-32 42h19l-6 32 32-44h-19Z" fill={PAINTS.amber} />
     </Illustration>
   );

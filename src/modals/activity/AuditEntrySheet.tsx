@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import type { AuditEntry } from '@/cloudflare/auditLogs';
@@ -10,6 +9,7 @@ import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { SkeletonRows } from '@/components/Skeleton';
 import { useAuditLog } from '@/hooks/useAuditLog';
+import { formatExactTime } from '@/lib/formatTime';
 import {
   describeAction,
   describeActor,
@@ -28,10 +28,7 @@ function EntryDetails({ entry }: { entry: AuditEntry }): ReactNode {
         <DetailRow label="Token" value={tokenName} />
       )}
       {occurredAt !== '' && (
-        <DetailRow
-          label="When"
-          value={dayjs(occurredAt).format('D MMM YYYY, HH:mm:ss')}
-        />
+        <DetailRow label="When" value={formatExactTime(occurredAt)} />
       )}
       <DetailRow label="Result" value={hasFailed ? 'Failed' : 'Succeeded'} />
       {ipAddress !== '' && <CopyRow label="IP address" value={ipAddress} />}

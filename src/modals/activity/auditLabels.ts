@@ -1,10 +1,10 @@
 import type { AuditEntry, AuditSubject } from '@/cloudflare/auditLogs';
 import { formatRecordName } from '@/dns/names';
+import { formatIdentifier } from '@/lib/formatIdentifier';
+import { SSL_MODE_LABELS } from '../ssl/sslLabels';
 
 const SETTING_NAMES: Record<string, string> = {
   ssl: 'SSL mode',
-  security_level: 'Security level',
-  development_mode: 'Development mode',
   always_use_https: 'Always use HTTPS',
   min_tls_version: 'Minimum TLS version',
 };
@@ -25,8 +25,17 @@ const CONTEXT_NAMES: Record<string, string> = {
   origin_ca_key: 'Origin CA key',
 };
 
+const PRODUCT_NAMES = ['Cloudflare', 'Pages', 'Worker', 'Workers'];
+
+/** "Edit Zone DNS Settings" -> "Edit zone DNS settings". Acronyms and product names keep their capitals. */
+function toSentenceCase(title: string): string {
+  return title.replace(/\b[A-Z][a-z]+\b/g, (word, offset: number) =>
+    offset === 0 || PRODUCT_NAMES.includes(word) ? word : word.toLowerCase(),
+  );
+}
+
 export function describeAction({ description }: AuditEntry): string {
-  return description || 'Change';
+  return toSentenceCase(description) || 'Change';
 }
 
 export function describeActor({
@@ -43,19 +52,23 @@ export function describeContext({
   return CONTEXT_NAMES[actorContext];
 }
 
-/** Returns text such as "SSL mode: flexible" or "A record “www” and 2 more". */
+function describeSetting(id: string, value: string): string {
+  const valueLabels: Record<string, string> =
+    id === 'ssl' ? SSL_MODE_LABELS : {};
+  const name = SETTING_NAMES[id] ?? formatIdentifier(id);
+  return `${name}: ${valueLabels[value] ?? formatIdentifier(value)}`;
+}
+
+/** Returns text such as "SSL mode: Flexible" or "A record “www” and 2 more". */
 export function describeSubject(
   subject: AuditSubject,
   zoneName: string,
 ): string {
   switch (subject.kind) {
     case 'zone':
-      return subject.isPaused ? 'Status: paused' : 'Status: not paused';
+      return subject.isPaused ? 'Status: Paused' : 'Status: Not paused';
     case 'setting':
-      return `${SETTING_NAMES[subject.id] ?? subject.id}: ${subject.value}`.replaceAll(
-        '_',
-        ' ',
-      );
+      return describeSetting(subject.id, subject.value);
     case 'records': {
       const { firstRecord, recordCount } = subject;
       const text = `${firstRecord.type} record “${formatRecordName(firstRecord.name, zoneName)}”`;

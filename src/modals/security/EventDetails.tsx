@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import type { WafEvent } from '@/cloudflare/firewallEvents';
 import { Badge } from '@/components/Badge';
@@ -7,7 +6,8 @@ import { CopyRow, DetailRow } from '@/components/DetailRow';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { getCountryFlag, getCountryName } from '@/lib/countries';
-import { formatDate } from '@/lib/formatTime';
+import { formatExactTime } from '@/lib/formatTime';
+import { joinDetails } from '@/lib/joinDetails';
 import { getActionStyle, getSourceLabel } from './eventLabels';
 
 type Props = { event: WafEvent };
@@ -28,9 +28,10 @@ function CopyRows({
 export function EventDetails({ event }: Props): ReactNode {
   const { occurredAt, country } = event;
   const source = getSourceLabel(event.source) || 'Firewall rule';
-  const network = [event.asnDescription, event.asn && `AS${event.asn}`]
-    .filter(Boolean)
-    .join(' · ');
+  const network = joinDetails(
+    event.asnDescription,
+    event.asn && `AS${event.asn}`,
+  );
 
   return (
     <>
@@ -40,10 +41,7 @@ export function EventDetails({ event }: Props): ReactNode {
           subtitle={event.ruleDescription || undefined}
           trailing={<Badge {...getActionStyle(event.action)} />}
         />
-        <DetailRow
-          label="Time"
-          value={`${formatDate(occurredAt)}, ${dayjs(occurredAt).format('HH:mm:ss')}`}
-        />
+        <DetailRow label="Time" value={formatExactTime(occurredAt)} />
       </Card>
       <Section title="Visitor">
         <Card>

@@ -60,7 +60,7 @@ export function AnalyticsTab({ zone }: Props): ReactNode {
           zoneStatus={zone.status}
           range={range}
           totals={totals}
-          isRefreshing={trafficQuery.isFetching}
+
           onRefresh={refreshScreen}
         />
       );

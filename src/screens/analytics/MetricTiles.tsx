@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { sumTraffic, type Traffic } from '@/cloudflare/traffic';
 import { UNIT_FORMATS } from '@/components/charts/chartData';
 import { Sparkline } from '@/components/charts/Sparkline';
-import { Text } from '@/components/Text';
+import { MetricValue } from './MetricValue';
 import {
   getSparklineValues,
   METRIC_NAMES,
@@ -38,25 +38,11 @@ export function MetricTiles({ traffic, value, onChange }: Props): ReactNode {
               metricName === value ? 'border-primary' : 'border-border',
             )}
           >
-            <View className="pb-1 pl-3 pr-0.5 pt-2.5">
-              <Text
-                variant="caption"
-                color="muted"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {label}
-              </Text>
-              <Text
-                variant="label"
-                weight="bold"
-                isTabular
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {total}
-              </Text>
-            </View>
+            <MetricValue
+              label={label}
+              value={total}
+              className="pb-1 pl-3 pr-0.5 pt-2.5"
+            />
             <Sparkline
               values={getSparklineValues(traffic, metricName)}
               color={color}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { TrafficCounters, TrafficRange } from '@/cloudflare/traffic';
 import type { ZoneStatus } from '@/cloudflare/zones';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RANGE_LABELS } from '@/components/charts/rangeLabels';
 import { EmptyState } from '@/components/EmptyState';
 import { TrafficIllustration } from '@/components/illustrations/TrafficIllustration';
+import { RefreshButton } from '@/components/RefreshButton';
 import { TrafficTotals } from './TrafficTotals';
 
 const MESSAGES_BY_STATUS: Partial<Record<ZoneStatus, string>> = {
@@ -18,15 +18,13 @@ type Props = {
   zoneStatus: ZoneStatus;
   range: TrafficRange;
   totals: TrafficCounters;
-  isRefreshing: boolean;
-  onRefresh: () => unknown;
+  onRefresh: () => Promise<unknown>;
 };
 
 export function NoTraffic({
   zoneStatus,
   range,
   totals,
-  isRefreshing,
   onRefresh,
 }: Props): ReactNode {
   return (
@@ -42,12 +40,7 @@ export function NoTraffic({
           `No requests reached this domain’s proxied records in the ${RANGE_LABELS[range]}.`
         }
       >
-        <Button
-          variant="secondary"
-          label="Check again"
-          isLoading={isRefreshing}
-          onPress={onRefresh}
-        />
+        <RefreshButton onRefresh={onRefresh} />
       </EmptyState>
     </>
   );

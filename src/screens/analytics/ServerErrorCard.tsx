@@ -1,5 +1,4 @@
 import ServerCrash from 'lucide-react-native/icons/server-crash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasErrorKind } from '@/cloudflare/errors';
@@ -7,13 +6,12 @@ import type { Incident } from '@/cloudflare/serverErrors';
 import type { StatusCount } from '@/cloudflare/traffic';
 import type { Zone } from '@/cloudflare/zones';
 import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
-import { Card, CardBlock } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
 import { IconTile } from '@/components/IconTile';
+import { RetryBanner } from '@/components/RetryBanner';
 import { Row } from '@/components/Row';
 import { Text, type TextColor } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import { useIncident } from '@/hooks/useTraffic';
 import { formatCompact, formatCount, formatPercent } from '@/lib/formatNumber';
 import { formatDateTime } from '@/lib/formatTime';
@@ -89,12 +87,12 @@ function IncidentCard({ incident }: { incident: Incident }): ReactNode {
         <StatusRow key={count.status} {...count} color={color} />
       ))}
       {hiddenCount > 0 && (
-        <CardBlock>
-          <TextButton
-            label={`Show ${formatCount(hiddenCount, 'more code')}`}
-            onPress={() => setIsExpanded(true)}
-          />
-        </CardBlock>
+        <Row
+          title={`Show ${formatCount(hiddenCount, 'more code')}`}
+          titleColor="primary"
+          trailing={null}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Card>
   );
@@ -114,10 +112,9 @@ export function ServerErrorCard({ zone }: Props): ReactNode {
   return (
     <>
       {hasCheckFailed && (
-        <Banner
-          icon={TriangleAlert}
+        <RetryBanner
           text="Couldn’t check for server errors"
-          action={{ label: 'Retry', onPress: refetch }}
+          onRetry={refetch}
         />
       )}
       {incident && <IncidentCard incident={incident} />}

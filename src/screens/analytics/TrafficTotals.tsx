@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { TrafficCounters } from '@/cloudflare/traffic';
 import { CardBlock } from '@/components/Card';
-import { Text } from '@/components/Text';
 import { formatBytes, formatCompact, formatPercent } from '@/lib/formatNumber';
 import { getRatio } from '@/lib/ratio';
+import { MetricValue } from './MetricValue';
 
 type Props = { totals: TrafficCounters };
 
@@ -19,26 +18,8 @@ export function TrafficTotals({ totals }: Props): ReactNode {
   ];
   return (
     <CardBlock className="flex-row gap-2">
-      {columns.map(({ label, value }) => (
-        <View key={label} className="flex-1">
-          <Text
-            variant="caption"
-            color="muted"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {label}
-          </Text>
-          <Text
-            variant="label"
-            weight="bold"
-            isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {value}
-          </Text>
-        </View>
+      {columns.map(column => (
+        <MetricValue key={column.label} {...column} className="flex-1" />
       ))}
     </CardBlock>
   );

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
 import { Button } from '@/components/Button';
 import { Card, CardBlock } from '@/components/Card';
-import { Columns } from '@/components/Columns';
 import { IconTile } from '@/components/IconTile';
 import { CacheIllustration } from '@/components/illustrations/CacheIllustration';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -61,7 +60,6 @@ function CustomPurgeCard({ zone }: Props): ReactNode {
           <Row
             key={kind}
             accessibilityHint="Opens the purge form"
-            accessibilityHint={summary}
             leading={<IconTile icon={icon} />}
             title={label}
             subtitle={summary}
@@ -108,22 +106,16 @@ export function CacheTab({ zone }: Props): ReactNode {
         className="mx-4 mt-3"
       />
       <ScreenScrollView onRefresh={refreshScreen}>
-        <Columns
-          leading={<PurgeEverythingCard zone={zone} />}
-          trailing={
-            <>
-              <Section title="Custom purge">
-                <CustomPurgeCard zone={zone} />
-              </Section>
-              <QueryState
-                query={developmentMode.query}
-                skeleton={<SkeletonRows rowCount={1} />}
-              >
-                {() => developmentModeCard}
-              </QueryState>
-            </>
-          }
-        />
+        <PurgeEverythingCard zone={zone} />
+        <Section title="Custom purge">
+          <CustomPurgeCard zone={zone} />
+        </Section>
+        <QueryState
+          query={developmentMode.query}
+          skeleton={<SkeletonRows rowCount={1} />}
+        >
+          {() => developmentModeCard}
+        </QueryState>
       </ScreenScrollView>
     </>
   );

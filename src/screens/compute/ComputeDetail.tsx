@@ -7,6 +7,7 @@ import {
   type ComputeReference,
 } from '@/cloudflare/compute';
 import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useActiveAccount } from '@/hooks/useAccounts';
 import { useSplitDetailRoute } from '@/hooks/useSplitSelection';
@@ -54,5 +55,9 @@ export function ComputeDetail({
 /** The pushed form of `ComputeDetail`, which moves into the detail pane when the window widens. */
 export function ComputeDetailScreen({ reference }: Props): ReactNode {
   useSplitDetailRoute('compute', reference);
-  return <ComputeDetail reference={reference} />;
+  return (
+    <Screen>
+      <ComputeDetail reference={reference} />
+    </Screen>
+  );
 }

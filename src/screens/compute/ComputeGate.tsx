@@ -28,7 +28,7 @@ function ReferenceResolver({ params, children }: Props): ReactNode {
 
   if (!kind) return <NotFoundScreen />;
   if (accountId && accountId === (params.accountId ?? accountId))
-    return <Screen>{children({ accountId, kind, name: params.name })}</Screen>;
+    return children({ accountId, kind, name: params.name });
   return (
     <Screen>
       <ScreenHeader title="Compute" />
@@ -56,7 +56,7 @@ function ReferenceResolver({ params, children }: Props): ReactNode {
   );
 }
 
-/** The `Screen` of every route about one Worker or Pages project. It shows only those of the active account. */
+/** Every route about one Worker or Pages project renders through this, which admits only those of the active account. */
 export function ComputeGate(props: Props): ReactNode {
   return (
     <SessionGate>

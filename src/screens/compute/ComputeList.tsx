@@ -15,6 +15,7 @@ import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SkeletonRows } from '@/components/Skeleton';
 import { COMPUTE_LIST_KEY } from '@/hooks/useComputeLists';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 import { formatInteger } from '@/lib/formatNumber';
 import { getAccessibleData } from '@/query/accessibleData';
@@ -45,6 +46,7 @@ export function ComputeList({
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const refreshScreen = useRefreshScreen(COMPUTE_LIST_KEY);
+  const now = useCurrentTime();
 
   const normalizedText = searchText.trim().toLowerCase();
   const visibleKinds = COMPUTE_KINDS.filter(
@@ -115,6 +117,7 @@ export function ComputeList({
         renderItem={item => (
           <ComputeRow
             item={item}
+            now={now}
             isSelected={getComputeId(item) === selectedId}
             onSelect={onSelect}
           />

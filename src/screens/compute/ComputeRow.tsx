@@ -11,6 +11,7 @@ import { DEPLOYMENT_STYLES, getLatestStatus } from './pages/deploymentLabels';
 
 type Props = {
   item: ComputeItem;
+  now: number;
   isSelected: boolean;
   onSelect: (reference: ComputeReference) => void;
 };
@@ -23,6 +24,7 @@ function renderBadge(item: ComputeItem): ReactNode {
 
 export const ComputeRow = memo(function ComputeRow({
   item,
+  now,
   isSelected,
   onSelect,
 }: Props): ReactNode {
@@ -34,7 +36,9 @@ export const ComputeRow = memo(function ComputeRow({
       title={name}
       subtitle={joinDetails(
         label,
-        lastDeployedAt ? formatRelativeTime(lastDeployedAt) : 'Not deployed',
+        lastDeployedAt
+          ? formatRelativeTime(lastDeployedAt, now)
+          : 'Not deployed',
         item.kind === 'pages' && item.latestDeployment?.branch,
       )}
       numberOfLines={1}

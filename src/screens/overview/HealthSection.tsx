@@ -3,14 +3,13 @@ import Globe from 'lucide-react-native/icons/globe';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { hasErrorKind } from '@/cloudflare/errors';
 import type { Zone } from '@/cloudflare/zones';
 import { SSL_MODE_SETTING } from '@/cloudflare/zoneSettings';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { CopyRow } from '@/components/DetailRow';
+import { RetryBanner } from '@/components/RetryBanner';
 import { Section } from '@/components/Section';
 import { useCertificates } from '@/hooks/useCertificates';
 import { useDnsFindings } from '@/hooks/useDnsFindings';
@@ -19,6 +18,7 @@ import { useDnssec } from '@/hooks/useDnssec';
 import { useZoneSetting } from '@/hooks/useZoneSettings';
 import { formatCount } from '@/lib/formatNumber';
 import { SSL_MODE_LABELS } from '@/modals/ssl/sslLabels';
+import { getAccessibleData } from '@/query/accessibleData';
 import type { QueryStatus } from '@/query/queryStatus';
 import { DnsFindingRows } from '../dns-checks/DnsFindingRows';
 import { ZONE_STATUS_STYLES } from '../zones/zoneLabels';
@@ -54,9 +54,9 @@ export function HealthSection({ zone, onOpenDns }: Props): ReactNode {
   const recordsQuery = useDnsRecords(zone.id);
   const dnssecQuery = useDnssec(zone.id);
   const findings = useDnsFindings(zone);
-  const { data: sslMode } = sslModeQuery;
-  const { data: records } = recordsQuery;
-  const { data: dnssec } = dnssecQuery;
+  const sslMode = getAccessibleData(sslModeQuery);
+  const records = getAccessibleData(recordsQuery);
+  const dnssec = getAccessibleData(dnssecQuery);
 
   const statusCheck = ZONE_STATUS_CHECKS[zone.status];
   const sslChecks = [
@@ -94,14 +94,11 @@ export function HealthSection({ zone, onOpenDns }: Props): ReactNode {
       )}
     >
       {failedQueries.length > 0 && (
-        <Banner
-          icon={TriangleAlert}
-          text="Some checks couldn’t be updated"
-          action={{
-            label: 'Check again',
-            onPress: () =>
-              Promise.all(failedQueries.map(query => query.refetch())),
-          }}
+        <RetryBanner
+          text="Couldn’t update some checks"
+          onRetry={() =>
+            Promise.all(failedQueries.map(query => query.refetch()))
+          }
         />
       )}
       <Card>

@@ -45,29 +45,27 @@ export function OverviewTab({ zone, onSelectTab }: Props): ReactNode {
           isPaused={zone.status === 'paused'}
           onResume={actions.confirmResume}
         />
+        {needsActivation && <ActivationCard zone={zone} />}
+        {zone.status !== 'pending' && (
+          <>
+            <ServerErrorCard zone={zone} />
+            <TrafficSummaryCard
+              zone={zone}
+              onPress={() => onSelectTab('analytics')}
+            />
+          </>
+        )}
+        <QuickActions
+          underAttackMode={underAttackMode}
+          developmentMode={developmentMode}
+          onPurge={actions.confirmPurge}
+        />
         <Columns
           leading={
-            <>
-              {needsActivation && <ActivationCard zone={zone} />}
-              {zone.status !== 'pending' && (
-                <>
-                  <ServerErrorCard zone={zone} />
-                  <TrafficSummaryCard
-                    zone={zone}
-                    onPress={() => onSelectTab('analytics')}
-                  />
-                </>
-              )}
-              <QuickActions
-                underAttackMode={underAttackMode}
-                developmentMode={developmentMode}
-                onPurge={actions.confirmPurge}
-              />
-            </>
+            <HealthSection zone={zone} onOpenDns={() => onSelectTab('dns')} />
           }
           trailing={
             <>
-              <HealthSection zone={zone} onOpenDns={() => onSelectTab('dns')} />
               {!needsActivation && zone.nameServers.length > 0 && (
                 <Section title="Nameservers">
                   <Card>
@@ -75,14 +73,16 @@ export function OverviewTab({ zone, onSelectTab }: Props): ReactNode {
                   </Card>
                 </Section>
               )}
-              <Card>
-                <Row
-                  leading={<IconTile icon={ScrollText} color="info" />}
-                  title="Activity"
-                  subtitle="Who changed what, and when"
-                  onPress={actions.openActivity}
-                />
-              </Card>
+              <Section title="Changes">
+                <Card>
+                  <Row
+                    leading={<IconTile icon={ScrollText} color="info" />}
+                    title="Activity"
+                    subtitle="Who changed what, and when"
+                    onPress={actions.openActivity}
+                  />
+                </Card>
+              </Section>
             </>
           }
         />

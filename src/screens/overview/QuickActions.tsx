@@ -1,12 +1,11 @@
 import Code from 'lucide-react-native/icons/code';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { hasErrorKind } from '@/cloudflare/errors';
-import { Banner } from '@/components/Banner';
 import { QueryError } from '@/components/QueryError';
+import { RetryBanner } from '@/components/RetryBanner';
 import type { DevelopmentMode } from '@/hooks/useDevelopmentMode';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { UnderAttackMode } from '@/hooks/useUnderAttackMode';
@@ -66,10 +65,9 @@ export function QuickActions({
         <QueryError error={error} onRetry={refetchModes} />
       )}
       {error && !areModesDisabled && (
-        <Banner
-          icon={TriangleAlert}
+        <RetryBanner
           text="Couldn’t check which modes are on"
-          action={{ label: 'Retry', onPress: refetchModes }}
+          onRetry={refetchModes}
         />
       )}
     </>

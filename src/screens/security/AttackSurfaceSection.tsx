@@ -11,7 +11,6 @@ import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Skeleton, SkeletonBar } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
 import { useInsights } from '@/hooks/useInsights';
 import { useIsPro } from '@/hooks/usePro';
 import { formatCount } from '@/lib/formatNumber';
@@ -71,11 +70,8 @@ function ReportCard({
       )}
       {insights.length > 1 && (
         <Row
-          title={
-            <Text weight="semibold" color="primary">
-              See all {formatCount(insights.length, 'issue')}
-            </Text>
-          }
+          title={`See all ${formatCount(insights.length, 'issue')}`}
+          titleColor="primary"
           onPress={openIssues}
         />
       )}

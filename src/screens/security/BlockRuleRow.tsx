@@ -7,21 +7,25 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatRelativeTime } from '@/lib/formatTime';
+import { joinDetails } from '@/lib/joinDetails';
 
-type Props = { rule: BlockRule; onUnblock: (rule: BlockRule) => void };
+type Props = {
+  rule: BlockRule;
+  now: number;
+  onUnblock: (rule: BlockRule) => void;
+};
 
 export const BlockRuleRow = memo(function BlockRuleRow({
   rule,
+  now,
   onUnblock,
 }: Props): ReactNode {
   const isOffline = useIsOffline();
   const canUnblock = !rule.isInherited && !isOffline;
-  const details = [
+  const details = joinDetails(
     rule.notes,
-    rule.createdAt && formatRelativeTime(rule.createdAt),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    rule.createdAt && formatRelativeTime(rule.createdAt, now),
+  );
 
   return (
     <Row

@@ -6,10 +6,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { BarrierIllustration } from '@/components/illustrations/BarrierIllustration';
 import { Text } from '@/components/Text';
 import { useBlockRules } from '@/hooks/useBlockRules';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useClose } from '@/hooks/useSheets';
 import { useBlockConfirmations } from '@/modals/security/useBlockConfirmations';
+import { QueryListScreen } from '../shell/QueryListScreen';
 import { BlockRuleRow } from './BlockRuleRow';
-import { QueryListScreen } from './QueryListScreen';
 
 type Props = { zone: Zone };
 
@@ -17,11 +18,12 @@ export function BlockedAddressesScreen({ zone }: Props): ReactNode {
   const rulesQuery = useBlockRules(zone.id);
   const { confirmUnblock } = useBlockConfirmations(zone);
   const close = useClose();
+  const now = useCurrentTime();
 
   return (
     <QueryListScreen
-      zone={zone}
       title="Blocked IPs"
+      subtitle={zone.displayName}
       query={rulesQuery}
       emptyState={
         <EmptyState
@@ -38,10 +40,14 @@ export function BlockedAddressesScreen({ zone }: Props): ReactNode {
           sections={[{ key: 'rules', items: rules }]}
           getItemKey={rule => rule.id}
           renderItem={rule => (
-            <BlockRuleRow rule={rule} onUnblock={confirmUnblock} />
+            <BlockRuleRow rule={rule} now={now} onUnblock={confirmUnblock} />
           )}
           footer={
-            <Text variant="caption" color="muted" className="px-0.5 pb-4">
+            <Text
+              variant="caption"
+              color="muted"
+              className="px-4 pb-4 text-center"
+            >
               Blocks for all domains, for a country or in a custom rule are
               managed in the Cloudflare dashboard.
             </Text>

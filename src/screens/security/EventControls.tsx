@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsPro } from '@/hooks/usePro';
 import { getActionStyle } from '@/modals/security/eventLabels';
 import type { EventFilters } from './useEventFilters';
@@ -24,13 +25,14 @@ function LockedSearchField({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Pressable
       role="button"
+      aria-label={`Search by ${SEARCH_PLACEHOLDER}`}
       accessibilityHint="Requires Pro"
       onPress={onPress}
       className={clsx(FIELD_BUTTON_CLASSES, 'flex-1')}
     >
       <Icon icon={Lock} color="pro" size={16} />
       <Text color="muted" numberOfLines={1} className="flex-1">
-        Search {SEARCH_PLACEHOLDER}
+        {SEARCH_PLACEHOLDER}
       </Text>
     </Pressable>
   );
@@ -65,6 +67,8 @@ export function EventControls({ zoneId, filters }: Props): ReactNode {
     Keyboard.dismiss();
     updateInputs({ isSearching: false, searchText: '' });
   }
+
+  useAndroidBack(filters.isSearching, cancelSearch);
 
   return (
     <>

@@ -2,11 +2,11 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import type { EventFeed } from '@/cloudflare/eventFeed';
 import type { Zone } from '@/cloudflare/zones';
-import { Button } from '@/components/Button';
 import { EmptyState, NoMatches } from '@/components/EmptyState';
 import { FirewallIllustration } from '@/components/illustrations/FirewallIllustration';
 import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
+import { RefreshButton } from '@/components/RefreshButton';
 import { Section } from '@/components/Section';
 import { SkeletonRows } from '@/components/Skeleton';
 import type { QueryStatus } from '@/query/queryStatus';
@@ -40,11 +40,7 @@ function EmptyFeed({ zone, filters, feedQuery }: Props): ReactNode {
           : 'The firewall sees no traffic until this domain is active on Cloudflare.'
       }
     >
-      <Button
-        variant="secondary"
-        label="Check again"
-        onPress={feedQuery.refetch}
-      />
+      <RefreshButton onRefresh={feedQuery.refetch} />
     </EmptyState>
   );
 }

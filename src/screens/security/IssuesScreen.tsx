@@ -17,8 +17,8 @@ import { useClose } from '@/hooks/useSheets';
 import { groupBy } from '@/lib/collections';
 import { formatInteger } from '@/lib/formatNumber';
 import { LockedReportNotice } from '@/modals/security/LockedReportNotice';
+import { QueryListScreen } from '../shell/QueryListScreen';
 import { IssueRow } from './IssueRow';
-import { QueryListScreen } from './QueryListScreen';
 
 const TITLE = 'Attack surface';
 const ALL_SEVERITIES = 'all';
@@ -97,8 +97,8 @@ export function IssuesScreen({ zone, initialSeverity }: Props): ReactNode {
   }
   return (
     <QueryListScreen
-      zone={zone}
       title={TITLE}
+      subtitle={zone.displayName}
       query={insightsQuery}
       emptyState={
         <EmptyState

@@ -1,8 +1,8 @@
 import History from 'lucide-react-native/icons/history';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { RetryBanner } from '@/components/RetryBanner';
 import { SkeletonRows } from '@/components/Skeleton';
 import type { PageStatus } from '@/hooks/useFirewallEvents';
 
@@ -22,11 +22,7 @@ export function PageLoader({ text, status, onLoad }: Props): ReactNode {
       )}
       {status === 'loading' && <SkeletonRows rowCount={1} hasTile={false} />}
       {status === 'failed' && (
-        <Banner
-          icon={TriangleAlert}
-          text="Couldn’t load more events"
-          action={{ label: 'Retry', onPress: onLoad }}
-        />
+        <RetryBanner text="Couldn’t load more events" onRetry={onLoad} />
       )}
     </View>
   );

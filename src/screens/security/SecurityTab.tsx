@@ -18,8 +18,6 @@ import { EventRow } from './EventRow';
 import { PageLoader } from './PageLoader';
 import { useEventFilters } from './useEventFilters';
 
-const RELATIVE_TIME_INTERVAL_MS = 15_000;
-
 // The list keeps its first visible cell in place. While that is this spacer, new events appear
 // under the filters; further down it is a row, and they are inserted out of view.
 const ANCHOR_SECTION: CardSection<WafEvent> = {
@@ -38,7 +36,7 @@ export function SecurityTab({ zone }: Props): ReactNode {
   );
   const insightsUpdatedAt = useInsights(zone.id).dataUpdatedAt;
   const refreshScreen = useRefreshScreen(zone.id);
-  const now = useCurrentTime(RELATIVE_TIME_INTERVAL_MS);
+  const now = useCurrentTime();
 
   const feed = filters.isSearchValid
     ? (getAccessibleData(feedQuery) ?? [])

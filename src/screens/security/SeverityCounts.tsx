@@ -3,13 +3,15 @@ import { Pressable, View } from 'react-native';
 import type { SecurityInsight } from '@/cloudflare/insights';
 import { countBySeverity, type Severity } from '@/cloudflare/severity';
 import { CardBlock } from '@/components/Card';
+import { ShareBar, type BarSegment } from '@/components/charts/ShareBar';
 import { SEVERITY_STYLES } from '@/components/SeverityBadge';
 import { Text } from '@/components/Text';
 import { formatCompact } from '@/lib/formatNumber';
-import { useColors } from '@/theme/colors';
 
 // Five columns share the card's width, which leaves little room for larger text.
 const MAX_FONT_SCALE = 1.2;
+
+const NO_ISSUES_BAR: BarSegment[] = [{ share: 1, color: 'success' }];
 
 type Props = {
   insights: SecurityInsight[];
@@ -17,27 +19,19 @@ type Props = {
 };
 
 export function SeverityCounts({ insights, onSelect }: Props): ReactNode {
-  const colors = useColors();
   const counts = countBySeverity(insights);
+  const segments =
+    insights.length === 0
+      ? NO_ISSUES_BAR
+      : counts.map(({ severity, count }) => ({
+          share: count / insights.length,
+          color: SEVERITY_STYLES[severity].color,
+        }));
 
   return (
     <CardBlock className="gap-2.5">
-      <View className="mt-1 h-2 flex-row gap-[3px]">
-        {insights.length === 0 && (
-          <View className="flex-1 rounded-full bg-success" />
-        )}
-        {counts
-          .filter(({ count }) => count > 0)
-          .map(({ severity, count }) => (
-            <View
-              key={severity}
-              className="min-w-2 rounded-full"
-              style={{
-                flex: count,
-                backgroundColor: colors[SEVERITY_STYLES[severity].color],
-              }}
-            />
-          ))}
+      <View className="mt-1">
+        <ShareBar segments={segments} height={8} />
       </View>
       <View className="-mx-1.5 flex-row">
         {counts.map(({ severity, count }) => {

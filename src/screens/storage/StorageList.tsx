@@ -28,7 +28,7 @@ const FILTER_OPTIONS: Option<Filter>[] = [
 ];
 
 const SIZE_FOOTNOTE = (
-  <Text variant="caption" color="muted" className="px-0.5 pb-4">
+  <Text variant="caption" color="muted" className="px-4 pb-4 text-center">
     R2 and KV figures are the peak of the last 24 hours.
   </Text>
 );

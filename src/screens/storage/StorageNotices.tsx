@@ -1,10 +1,10 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { hasErrorKind } from '@/cloudflare/errors';
 import { Banner } from '@/components/Banner';
 import { QueryError } from '@/components/QueryError';
 import { QueryState } from '@/components/QueryState';
+import { RetryBanner } from '@/components/RetryBanner';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 import {
   STORAGE_LIST_KEY,
@@ -26,13 +26,7 @@ function SizeErrorNotice({ error }: { error: Error }): ReactNode {
         text="This Cloudflare plan doesn’t report all sizes"
       />
     );
-  return (
-    <Banner
-      icon={TriangleAlert}
-      text="Couldn’t load sizes"
-      action={{ label: 'Retry', onPress: refetchSizes }}
-    />
-  );
+  return <RetryBanner text="Couldn’t load sizes" onRetry={refetchSizes} />;
 }
 
 type Props = { groups: StorageGroup[] };

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, CardBlock } from '@/components/Card';
+import { ShareBar } from '@/components/charts/ShareBar';
 import { Text } from '@/components/Text';
 import type { StorageGroup } from '@/hooks/useStorage';
 import { formatCount } from '@/lib/formatNumber';
+import { getRatio } from '@/lib/ratio';
 import { STORAGE_KIND_STYLES } from '@/modals/storage/storageLabels';
-import { useColors } from '@/theme/colors';
 import { useIsWideLayout } from '@/theme/layout';
 import { SizeText } from './SizeText';
 import { getTotalSize } from './storageItems';
@@ -13,29 +14,12 @@ import { getTotalSize } from './storageItems';
 type BarProps = { groups: StorageGroup[]; totalBytes: number | undefined };
 
 /** Draws the share of `totalBytes` that each of `groups` holds. */
-function SizeBar({ groups, totalBytes }: BarProps): ReactNode {
-  const colors = useColors();
-  return (
-    <View
-      aria-hidden
-      className="h-1.5 flex-row gap-0.5 overflow-hidden rounded-full bg-surface-elevated"
-    >
-      {groups.map(({ kind, items }) => {
-        const sizeBytes = getTotalSize(items);
-        if (!sizeBytes || !totalBytes) return null;
-        return (
-          <View
-            key={kind}
-            className="min-w-1.5 shrink rounded-full"
-            style={{
-              width: `${(100 * sizeBytes) / totalBytes}%`,
-              backgroundColor: colors[STORAGE_KIND_STYLES[kind].color],
-            }}
-          />
-        );
-      })}
-    </View>
-  );
+function SizeBar({ groups, totalBytes = 0 }: BarProps): ReactNode {
+  const segments = groups.map(({ kind, items }) => ({
+    share: getRatio(getTotalSize(items) ?? 0, totalBytes) ?? 0,
+    color: STORAGE_KIND_STYLES[kind].color,
+  }));
+  return <ShareBar segments={segments} height={6} />;
 }
 
 function isGroupLoading({ listQuery, isLoadingSizes }: StorageGroup): boolean {

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatusLine } from '@/components/StatusLine';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { joinDetails } from '@/lib/joinDetails';
 import { AnalyticsTab } from '../analytics/AnalyticsTab';
 import { CacheTab } from '../cache/CacheTab';
 import { DnsTab } from '../dns/DnsTab';
@@ -41,11 +42,10 @@ export function ZoneDetail({
         subtitle={
           <StatusLine
             color={status.color}
-            text={
-              zone.planName
-                ? `${status.label} · ${zone.planName} plan`
-                : status.label
-            }
+            text={joinDetails(
+              status.label,
+              zone.planName && `${zone.planName} plan`,
+            )}
           />
         }
         trailing={

@@ -16,6 +16,7 @@ import { Text } from '@/components/Text';
 import { useZoneSeverity } from '@/hooks/useInsights';
 import { usePaywall } from '@/hooks/usePro';
 import { useSslMode } from '@/hooks/useZoneSettings';
+import { joinDetails } from '@/lib/joinDetails';
 import { useZoneMenu } from '../zone/useZoneMenu';
 import { SHORT_SSL_LABELS, ZONE_STATUS_STYLES } from './zoneLabels';
 
@@ -53,13 +54,11 @@ function UsableZoneRow({
   const openZoneMenu = useZoneMenu(zone);
   const status = ZONE_STATUS_STYLES[zone.status];
   // The SSL mode loads last and stands last, so that nothing moves when it arrives.
-  const details = [
+  const details = joinDetails(
     status.label,
     zone.planName,
     sslMode && SHORT_SSL_LABELS[sslMode],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Row
@@ -80,10 +79,16 @@ function UsableZoneRow({
             {zone.displayName}
           </Text>
           {isPinned && <Icon icon={Pin} color="primary" size={13} isFilled />}
+          {/* Beside the name, the badge leaves the row's full width to the details. */}
+          {severity && (
+            <View className="ml-auto">
+              <SeverityBadge severity={severity} />
+            </View>
+          )}
         </View>
       }
       subtitle={<StatusLine color={status.color} text={details} />}
-      trailing={severity && <SeverityBadge severity={severity} />}
+      trailing={severity ? null : undefined}
       accessibilityHint={isPinned ? 'Pinned' : undefined}
       isHighlighted={isSelected}
       onPress={() => onSelect(zone.id)}

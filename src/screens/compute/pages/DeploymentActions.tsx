@@ -11,6 +11,7 @@ import {
   type PagesProject,
 } from '@/cloudflare/pagesProjects';
 import { Button } from '@/components/Button';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDeploymentWrite } from '@/hooks/useDeploymentWrite';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useSession } from '@/hooks/useSession';
@@ -34,6 +35,7 @@ type Props = {
 
 function describeDeployment(
   deployment: PagesDeployment,
+  now: number,
 ): DeploymentDescription {
   const shortHash = getShortHash(deployment);
   return {
@@ -41,7 +43,7 @@ function describeDeployment(
     details: joinDetails(
       deployment.shortId,
       shortHash && `commit ${shortHash}`,
-      formatRelativeTime(deployment.createdAt),
+      formatRelativeTime(deployment.createdAt, now),
     ),
   };
 }
@@ -56,14 +58,15 @@ export function DeploymentActions({
   const isOffline = useIsOffline();
   const confirm = useConfirm();
   const showToast = useToast();
+  const now = useCurrentTime();
   const { liveDeployment } = project;
   const isProduction = deployment.environment === 'production';
   const comparison = {
     live:
       isProduction && liveDeployment
-        ? describeDeployment(liveDeployment)
+        ? describeDeployment(liveDeployment, now)
         : undefined,
-    target: describeDeployment(deployment),
+    target: describeDeployment(deployment, now),
   };
 
   const rollback = useDeploymentWrite(reference, async () => {

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import type { PagesDeployment } from '@/cloudflare/pagesDeployments';
-import { Card, CardBlock } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
-import { StatusLine } from '@/components/StatusLine';
-import { Text } from '@/components/Text';
 import { MISSING_VALUE } from '@/lib/formatNumber';
-import { formatRelativeTime } from '@/lib/formatTime';
+import { DeploymentHeader } from '../sections/DeploymentHeader';
 import {
   DEPLOYMENT_STYLES,
   getDeploymentTitle,
@@ -25,19 +23,14 @@ export function DeploymentCard({
   liveDeploymentId,
   children,
 }: Props): ReactNode {
-  const { label, color } =
-    DEPLOYMENT_STYLES[getDisplayStatus(deployment, liveDeploymentId)];
+  const status = getDisplayStatus(deployment, liveDeploymentId);
   return (
     <Card>
-      <CardBlock className="gap-1">
-        <StatusLine
-          color={color}
-          text={`${label} · ${formatRelativeTime(deployment.createdAt)}`}
-        />
-        <Text role="heading" variant="heading">
-          {getDeploymentTitle(deployment)}
-        </Text>
-      </CardBlock>
+      <DeploymentHeader
+        status={DEPLOYMENT_STYLES[status]}
+        createdAt={deployment.createdAt}
+        title={getDeploymentTitle(deployment)}
+      />
       <DetailRow label="Branch" value={deployment.branch ?? MISSING_VALUE} />
       <DetailRow
         label="Commit"

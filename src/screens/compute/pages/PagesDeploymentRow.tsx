@@ -18,6 +18,7 @@ type Props = {
   reference: ComputeReference;
   deployment: PagesDeployment;
   liveDeploymentId: string | undefined;
+  now: number;
 };
 
 export function getDeploymentHref(
@@ -34,6 +35,7 @@ export const PagesDeploymentRow = memo(function PagesDeploymentRow({
   reference,
   deployment,
   liveDeploymentId,
+  now,
 }: Props): ReactNode {
   const status = getDisplayStatus(deployment, liveDeploymentId);
   const { label, icon, color } = DEPLOYMENT_STYLES[status];
@@ -42,7 +44,7 @@ export const PagesDeploymentRow = memo(function PagesDeploymentRow({
       leading={<IconTile icon={icon} color={color} />}
       title={getDeploymentTitle(deployment)}
       subtitle={joinDetails(
-        formatRelativeTime(deployment.createdAt),
+        formatRelativeTime(deployment.createdAt, now),
         deployment.branch,
         getShortHash(deployment),
       )}

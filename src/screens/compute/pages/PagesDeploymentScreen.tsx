@@ -1,14 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import type { ComputeReference } from '@/cloudflare/compute';
+import type { PagesDeployment } from '@/cloudflare/pagesDeployments';
+import type { PagesProject } from '@/cloudflare/pagesProjects';
 import { Columns } from '@/components/Columns';
 import { DetailRow } from '@/components/DetailRow';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { SkeletonBar, SkeletonRows } from '@/components/Skeleton';
 import { usePagesDeployment, usePagesProject } from '@/hooks/usePagesProject';
-import { formatDateTime } from '@/lib/formatTime';
+import { formatExactTime } from '@/lib/formatTime';
+import type { QueryStatus } from '@/query/queryStatus';
 import { CredentialGate } from '../../shell/CredentialGate';
 import { HostnameRow } from '../sections/ValueRows';
 import { BuildLogList } from './BuildLogList';
@@ -17,10 +21,52 @@ import { DeploymentCard } from './DeploymentCard';
 import { ENVIRONMENT_LABELS } from './deploymentLabels';
 import { StageList } from './StageList';
 
-type Props = {
+type SummaryProps = {
   reference: ComputeReference;
-  initialDeploymentId: string;
+  deployment: PagesDeployment;
+  projectQuery: QueryStatus<PagesProject>;
+  onRetried: (newDeploymentId: string) => void;
 };
+
+function DeploymentSummary({
+  reference,
+  deployment,
+  projectQuery,
+  onRetried,
+}: SummaryProps): ReactNode {
+  const { environment, createdAt, status, hostname } = deployment;
+  return (
+    <Section title={ENVIRONMENT_LABELS[environment]}>
+      <DeploymentCard
+        deployment={deployment}
+        liveDeploymentId={projectQuery.data?.liveDeployment?.id}
+      >
+        <DetailRow label="Started" value={formatExactTime(createdAt)} />
+        {status === 'deployed' && hostname !== undefined && (
+          <HostnameRow
+            hostname={hostname}
+            subtitle="Always shows this version"
+          />
+        )}
+      </DeploymentCard>
+      <QueryState
+        query={projectQuery}
+        skeleton={<SkeletonBar className="h-[52px]" />}
+      >
+        {project => (
+          <DeploymentActions
+            reference={reference}
+            project={project}
+            deployment={deployment}
+            onRetried={onRetried}
+          />
+        )}
+      </QueryState>
+    </Section>
+  );
+}
+
+type Props = { reference: ComputeReference; initialDeploymentId: string };
 
 export function PagesDeploymentScreen({
   reference,
@@ -33,7 +79,7 @@ export function PagesDeploymentScreen({
   const shortId = deploymentQuery.data?.shortId;
 
   return (
-    <>
+    <Screen>
       <ScreenHeader
         title={shortId ? `Deployment ${shortId}` : 'Deployment'}
         subtitle={reference.name}
@@ -56,37 +102,12 @@ export function PagesDeploymentScreen({
             >
               <Columns
                 leading={
-                  <Section title={ENVIRONMENT_LABELS[deployment.environment]}>
-                    <DeploymentCard
-                      deployment={deployment}
-                      liveDeploymentId={projectQuery.data?.liveDeployment?.id}
-                    >
-                      <DetailRow
-                        label="Started"
-                        value={formatDateTime(deployment.createdAt)}
-                      />
-                      {deployment.status === 'deployed' &&
-                        deployment.hostname !== undefined && (
-                          <HostnameRow
-                            hostname={deployment.hostname}
-                            subtitle="Always shows this version"
-                          />
-                        )}
-                    </DeploymentCard>
-                    <QueryState
-                      query={projectQuery}
-                      skeleton={<SkeletonBar className="h-[52px]" />}
-                    >
-                      {project => (
-                        <DeploymentActions
-                          reference={reference}
-                          project={project}
-                          deployment={deployment}
-                          onRetried={setDeploymentId}
-                        />
-                      )}
-                    </QueryState>
-                  </Section>
+                  <DeploymentSummary
+                    reference={reference}
+                    deployment={deployment}
+                    projectQuery={projectQuery}
+                    onRetried={setDeploymentId}
+                  />
                 }
                 trailing={
                   <Section title="Stages">
@@ -98,6 +119,6 @@ export function PagesDeploymentScreen({
           )}
         </QueryState>
       </CredentialGate>
-    </>
+    </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ComputeReference } from '@/cloudflare/compute';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { usePagesDeployments, usePagesProject } from '@/hooks/usePagesProject';
 import { AllDeployments, RecentDeployments } from '../sections/DeploymentLists';
 import { PagesDeploymentRow } from './PagesDeploymentRow';
@@ -16,6 +17,7 @@ export function PagesDeployments({
 }: Props): ReactNode {
   const history = usePagesDeployments(reference);
   const liveDeploymentId = usePagesProject(reference).data?.liveDeployment?.id;
+  const now = useCurrentTime();
   const DeploymentList = isFullScreen ? AllDeployments : RecentDeployments;
   return (
     <DeploymentList
@@ -26,6 +28,7 @@ export function PagesDeployments({
           reference={reference}
           deployment={deployment}
           liveDeploymentId={liveDeploymentId}
+          now={now}
         />
       )}
     />

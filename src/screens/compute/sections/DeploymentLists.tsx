@@ -1,31 +1,27 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { getComputeId, type ComputeReference } from '@/cloudflare/compute';
 import { Card } from '@/components/Card';
 import { CardList } from '@/components/CardList';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { QueryError } from '@/components/QueryError';
+import { EmptyState } from '@/components/EmptyState';
+import { ComputeIllustration } from '@/components/illustrations/ComputeIllustration';
+import { NextPageFooter } from '@/components/NextPageFooter';
 import { QueryState } from '@/components/QueryState';
+import { RefreshButton } from '@/components/RefreshButton';
 import { Row } from '@/components/Row';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
 import { SkeletonRows } from '@/components/Skeleton';
-import {
-  useTrimHistoryOnUnmount,
-  type DeploymentHistory,
-} from '@/hooks/useDeploymentHistory';
+import { useTrimHistoryOnUnmount } from '@/hooks/useDeploymentHistory';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
-import { CredentialGate } from '../../shell/CredentialGate';
+import type { PagedQuery } from '@/query/pagedQuery';
+import { QueryListScreen } from '../../shell/QueryListScreen';
 import { EmptyRow } from './ValueRows';
 
 const RECENT_DEPLOYMENT_COUNT = 5;
 
-const NO_DEPLOYMENTS = <EmptyRow text="No deployments yet" />;
-
 type Props<Deployment> = {
   reference: ComputeReference;
-  history: DeploymentHistory<Deployment>;
+  history: PagedQuery<Deployment>;
   renderRow: (deployment: Deployment) => ReactNode;
 };
 
@@ -50,13 +46,13 @@ export function RecentDeployments<Deployment extends { id: string }>({
       >
         {deployments => (
           <Card>
-            {deployments.length === 0 && NO_DEPLOYMENTS}
+            {deployments.length === 0 && <EmptyRow text="No deployments yet" />}
             {deployments.slice(0, RECENT_DEPLOYMENT_COUNT).map(deployment => (
               <Fragment key={deployment.id}>{renderRow(deployment)}</Fragment>
             ))}
             {deployments.length > RECENT_DEPLOYMENT_COUNT && (
               <Row
-                title="All deployments"
+                title="See all deployments"
                 titleColor="primary"
                 onPress={openHistory}
               />
@@ -68,7 +64,7 @@ export function RecentDeployments<Deployment extends { id: string }>({
   );
 }
 
-/** The content of a screen that pages through all deployments. */
+/** The screen that pages through all deployments. */
 export function AllDeployments<Deployment extends { id: string }>({
   reference,
   history,
@@ -76,46 +72,38 @@ export function AllDeployments<Deployment extends { id: string }>({
 }: Props<Deployment>): ReactNode {
   const refreshScreen = useRefreshScreen(getComputeId(reference));
   useTrimHistoryOnUnmount(reference);
-  const { hasNextPage, nextPageError, loadNextPage } = history;
-
-  const nextPageState = (
-    <View className="pb-3">
-      {nextPageError ? (
-        <QueryError error={nextPageError} onRetry={loadNextPage} />
-      ) : (
-        <SkeletonRows rowCount={2} />
-      )}
-    </View>
-  );
+  const { nextPageError, loadNextPage } = history;
 
   return (
-    <>
-      <ScreenHeader title="Deployments" subtitle={reference.name} />
-      <CredentialGate>
-        <View className="w-full max-w-[820px] flex-1 self-center">
-          <OfflineBanner
-            updatedAt={history.dataUpdatedAt}
-            className="mx-4 mt-3"
-          />
-          <QueryState
-            isFullScreen
-            query={history}
-            skeleton={<SkeletonRows rowCount={9} />}
-          >
-            {deployments => (
-              <CardList
-                sections={[{ key: 'deployments', items: deployments }]}
-                getItemKey={deployment => deployment.id}
-                renderItem={renderRow}
-                footer={hasNextPage ? nextPageState : undefined}
-                emptyState={<Card>{NO_DEPLOYMENTS}</Card>}
-                onRefresh={refreshScreen}
-                onEndReached={nextPageError ? undefined : loadNextPage}
-              />
-            )}
-          </QueryState>
-        </View>
-      </CredentialGate>
-    </>
+    <QueryListScreen
+      title="Deployments"
+      subtitle={reference.name}
+      query={history}
+      emptyState={
+        <EmptyState
+          illustration={<ComputeIllustration />}
+          title="No deployments yet"
+          message="Each deployment shows up here as soon as it starts."
+        >
+          <RefreshButton onRefresh={refreshScreen} />
+        </EmptyState>
+      }
+    >
+      {deployments => (
+        <CardList
+          sections={[{ key: 'deployments', items: deployments }]}
+          getItemKey={deployment => deployment.id}
+          renderItem={renderRow}
+          footer={
+            <NextPageFooter
+              query={history}
+              buttonLabel="Show older deployments"
+            />
+          }
+          onRefresh={refreshScreen}
+          onEndReached={nextPageError ? undefined : loadNextPage}
+        />
+      )}
+    </QueryListScreen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Binding } from '@/cloudflare/compute';
 import { groupBy } from '@/lib/collections';
+import { formatIdentifier } from '@/lib/formatIdentifier';
 
 export const VARIABLES_LABEL = 'Variables';
 export const SECRETS_LABEL = 'Secrets';
@@ -26,8 +27,7 @@ const TYPE_LABELS: Record<string, string> = {
 
 /** Cloudflare keeps adding types, so an unlisted one is spelled out: "send_email" -> "Send email". */
 function getTypeLabel(type: string): string {
-  const words = type.replaceAll('_', ' ');
-  return TYPE_LABELS[type] ?? words.charAt(0).toUpperCase() + words.slice(1);
+  return TYPE_LABELS[type] ?? formatIdentifier(type);
 }
 
 /** Returns each type's label with its bindings. */

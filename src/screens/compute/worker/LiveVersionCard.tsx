@@ -5,15 +5,10 @@ import type { WorkerDeployment } from '@/cloudflare/workerDeployments';
 import { Button } from '@/components/Button';
 import { Card, CardBlock } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
-import { StatusLine } from '@/components/StatusLine';
-import { Text } from '@/components/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { MISSING_VALUE } from '@/lib/formatNumber';
-import {
-  formatClockTime,
-  formatDate,
-  formatRelativeTime,
-} from '@/lib/formatTime';
+import { formatExactTime } from '@/lib/formatTime';
+import { DeploymentHeader } from '../sections/DeploymentHeader';
 import { EmptyRow } from '../sections/ValueRows';
 import { useWorkerRollback } from './useWorkerRollback';
 import {
@@ -40,20 +35,13 @@ export function LiveVersionCard({ worker, deployments }: Props): ReactNode {
   const target = findPreviousVersion(deployments);
   return (
     <Card>
-      <CardBlock className="gap-0.5">
-        <StatusLine
-          color="success"
-          text={`Live · ${formatRelativeTime(createdAt)}`}
-        />
-        <Text role="heading" variant="subtitle">
-          {formatVersions(liveDeployment)}
-        </Text>
-        {message !== undefined && <Text selectable>{message}</Text>}
-      </CardBlock>
-      <DetailRow
-        label="Deployed"
-        value={`${formatDate(createdAt)}, ${formatClockTime(createdAt)}`}
+      <DeploymentHeader
+        status={{ label: 'Live', color: 'success' }}
+        createdAt={createdAt}
+        title={formatVersions(liveDeployment)}
+        message={message}
       />
+      <DetailRow label="Deployed" value={formatExactTime(createdAt)} />
       <DetailRow label="Author" value={author ?? MISSING_VALUE} />
       {target && (
         <CardBlock>

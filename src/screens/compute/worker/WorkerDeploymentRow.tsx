@@ -16,7 +16,7 @@ import { Row } from '@/components/Row';
 import { useCopy } from '@/hooks/useCopy';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMenu } from '@/hooks/useSheets';
-import { formatDateTime, formatRelativeTime } from '@/lib/formatTime';
+import { formatExactTime, formatRelativeTime } from '@/lib/formatTime';
 import { joinDetails } from '@/lib/joinDetails';
 import type { MenuItem } from '@/stores/sheetStore';
 import type { RollbackRequest } from './useWorkerRollback';
@@ -29,12 +29,14 @@ import {
 type Props = {
   deployment: WorkerDeployment;
   liveDeployment: WorkerDeployment;
+  now: number;
   onRollBack: (request: RollbackRequest) => void;
 };
 
 export const WorkerDeploymentRow = memo(function WorkerDeploymentRow({
   deployment,
   liveDeployment,
+  now,
   onRollBack,
 }: Props): ReactNode {
   const isOffline = useIsOffline();
@@ -83,7 +85,10 @@ export const WorkerDeploymentRow = memo(function WorkerDeploymentRow({
         />
       }
       title={formatVersions(deployment)}
-      subtitle={joinDetails(formatRelativeTime(createdAt), message ?? author)}
+      subtitle={joinDetails(
+        formatRelativeTime(createdAt, now),
+        message ?? author,
+      )}
       numberOfLines={1}
       trailing={
         isLive ? (
@@ -95,7 +100,7 @@ export const WorkerDeploymentRow = memo(function WorkerDeploymentRow({
       onPress={() =>
         openMenu({
           title: formatVersions(deployment),
-          subtitle: joinDetails(formatDateTime(createdAt), author, message),
+          subtitle: joinDetails(formatExactTime(createdAt), author, message),
           items: versions.flatMap(buildVersionItems),
         })
       }

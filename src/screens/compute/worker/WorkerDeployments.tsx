@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ComputeReference } from '@/cloudflare/compute';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useWorkerDeployments } from '@/hooks/useWorker';
 import { AllDeployments, RecentDeployments } from '../sections/DeploymentLists';
 import { useWorkerRollback } from './useWorkerRollback';
@@ -14,6 +15,7 @@ type Props = {
 export function WorkerDeployments({ worker, isFullScreen }: Props): ReactNode {
   const history = useWorkerDeployments(worker);
   const requestRollback = useWorkerRollback(worker);
+  const now = useCurrentTime();
   const liveDeployment = history.data?.[0];
   const DeploymentList = isFullScreen ? AllDeployments : RecentDeployments;
   // On the detail screen, the section of the last deployment reports a failed refresh.
@@ -27,6 +29,7 @@ export function WorkerDeployments({ worker, isFullScreen }: Props): ReactNode {
           <WorkerDeploymentRow
             deployment={deployment}
             liveDeployment={liveDeployment}
+            now={now}
             onRollBack={requestRollback}
           />
         )

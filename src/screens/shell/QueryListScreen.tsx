@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Zone } from '@/cloudflare/zones';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -8,20 +7,20 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SkeletonRows } from '@/components/Skeleton';
 import type { QueryStatus } from '@/query/queryStatus';
-import { CredentialGate } from '../shell/CredentialGate';
+import { CredentialGate } from './CredentialGate';
 
 type Props<Item> = {
-  zone: Zone;
   title: string;
+  subtitle: string;
   query: QueryStatus<Item[]>;
   emptyState: ReactNode;
   children: (items: Item[]) => ReactNode;
 };
 
-/** A pushed screen that lists the items of one query about `zone`. */
+/** A pushed screen that lists the items of one query, with all its states. */
 export function QueryListScreen<Item>({
-  zone,
   title,
+  subtitle,
   query,
   emptyState,
   children,
@@ -29,7 +28,7 @@ export function QueryListScreen<Item>({
   return (
     <Screen>
       <View className="w-full max-w-[640px] flex-1 self-center">
-        <ScreenHeader title={title} subtitle={zone.displayName} />
+        <ScreenHeader title={title} subtitle={subtitle} />
         <CredentialGate>
           <OfflineBanner
             updatedAt={query.dataUpdatedAt}
@@ -38,7 +37,7 @@ export function QueryListScreen<Item>({
           <QueryState
             isFullScreen
             query={query}
-            skeleton={<SkeletonRows rowCount={4} />}
+            skeleton={<SkeletonRows rowCount={6} />}
           >
             {items =>
               items.length === 0 ? (
