@@ -45,6 +45,7 @@ function PurgeEverythingCard({ zone }: Props): ReactNode {
           label="Purge everything"
           isDisabled={isOffline}
           onPress={confirmPurge}
+          className="w-full max-w-form self-center"
         />
       </CardBlock>
     </Card>

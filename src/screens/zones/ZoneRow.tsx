@@ -81,7 +81,7 @@ function UsableZoneRow({
           {isPinned && <Icon icon={Pin} color="primary" size={13} isFilled />}
           {/* Beside the name, the badge leaves the row's full width to the details. */}
           {severity && (
-            <View className="ml-auto">
+            <View className="grow items-end">
               <SeverityBadge severity={severity} />
             </View>
           )}
