@@ -12,7 +12,9 @@ type Props = { label: string; value: string };
 export function DetailRow({ label, value }: Props): ReactNode {
   return (
     <CardBlock className="flex-row justify-between gap-4">
-      <Text color="muted">{label}</Text>
+      <Text color="muted" className="max-w-[50%]">
+        {label}
+      </Text>
       <Text selectable weight="semibold" className="flex-1 text-right">
         {value}
       </Text>

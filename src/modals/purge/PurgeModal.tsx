@@ -1,10 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import type { PurgeKind } from '@/cloudflare/purge';
 import type { Zone } from '@/cloudflare/zones';
-import { Banner } from '@/components/Banner';
+import { OfflineWriteBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/Button';
 import { ModalScreen } from '@/components/ModalScreen';
 import { Notice } from '@/components/Notice';
@@ -59,12 +58,7 @@ export function PurgeModal({ zone, initialKind }: Props): ReactNode {
 
   const footer = (
     <>
-      {isOffline && (
-        <Banner
-          icon={WifiOff}
-          text="Offline · you can purge when you’re back online"
-        />
-      )}
+      <OfflineWriteBanner verb="purge" />
       {write.isPending && !failure && (
         <PurgeProgress sentCount={form.sentCount} totalCount={entries.length} />
       )}

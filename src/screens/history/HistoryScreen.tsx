@@ -14,7 +14,7 @@ import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useDnsHistory, type DnsHistory } from '@/hooks/useDnsHistory';
 import { groupBy } from '@/lib/collections';
-import { formatDate } from '@/lib/formatTime';
+import { formatRelativeDay } from '@/lib/formatTime';
 import { MAX_HISTORY_OPERATIONS } from '@/stores/dnsHistoryStore';
 import { HistoryRow } from './HistoryRow';
 
@@ -22,11 +22,6 @@ const SCOPE_OPTIONS = [
   { value: 'zone', label: 'This domain' },
   { value: 'all', label: 'All domains' },
 ];
-
-function formatDay(timestamp: string): string {
-  const date = formatDate(timestamp);
-  return date === formatDate(Date.now()) ? 'Today' : date;
-}
 
 type HistoryListProps = { history: DnsHistory; zoneId: string | undefined };
 
@@ -62,7 +57,9 @@ function HistoryList({ history, zoneId }: HistoryListProps): ReactNode {
   return (
     <CardList
       sections={Array.from(
-        groupBy(entries, ({ operation }) => formatDay(operation.createdAt)),
+        groupBy(entries, ({ operation }) =>
+          formatRelativeDay(operation.createdAt),
+        ),
         ([day, items]) => ({
           key: day,
           header: <SectionHeader title={day} />,
