@@ -1,9 +1,33 @@
+import threading
+from concurrent.futures import ThreadPoolExecutor, wait
+from contextlib import contextmanager
+from unittest.mock import patch
+
 import pytest
-from django.db import connections
+from django.conf import settings
+from django.db import connection, connections
 
 from core.database import RETRY_INTERVAL_SECONDS, circuit_breaker
 from tests.data import REFRESH_REQUEST, TOKENS
 from tests.support import post_refresh
+
+
+@contextmanager
+def hold_all_connections():
+    barrier = threading.Barrier(settings.DATABASE_POOL_SIZE + 1, timeout=60)
+
+    def hold_connection():
+        with circuit_breaker.guard_queries():
+            connection.ensure_connection()
+            barrier.wait()  # Every connection is held.
+            barrier.wait()  # The caller's block has ended.
+
+    with ThreadPoolExecutor(settings.DATABASE_POOL_SIZE) as executor:
+        for _ in range(settings.DATABASE_POOL_SIZE):
+            executor.submit(hold_connection)
+        barrier.wait()
+        yield
+        barrier.wait()
 
 
 def test_connection_is_released_before_cloudflare_is_called(cloudflare):
@@ -14,6 +38,21 @@ def test_connection_is_released_before_cloudflare_is_called(cloudflare):
     post_refresh()
 
     assert held_connections == [None]
+
+
+def test_rate_limit_applies_after_a_wait_longer_than_the_pool_timeout(settings):
+    settings.RATE_LIMIT_PER_MINUTE = 1
+    post_refresh()
+
+    with (
+        ThreadPoolExecutor() as executor,
+        hold_all_connections(),
+        patch.object(connection.pool, "timeout", 0.01),
+    ):
+        future = executor.submit(post_refresh)
+        wait([future], timeout=0.3)
+
+    assert future.result().status_code == 429
 
 
 @pytest.mark.usefixtures("failed_queries")

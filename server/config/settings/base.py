@@ -31,13 +31,14 @@ OAUTH_RETURN_URLS = env.list(
 )
 RATE_LIMIT_PER_MINUTE = env.int("RATE_LIMIT_PER_MINUTE", default=60)
 
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=4)
 DATABASE_TIMEOUT_MS = env.int("DATABASE_TIMEOUT_MS", default=500)
 DATABASES = {"default": env.db_url("DATABASE_URL", default="postgresql:///zonelight")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"]["OPTIONS"] = {
     "pool": {
         "min_size": 1,
-        "max_size": env.int("DATABASE_POOL_SIZE", default=4),
+        "max_size": DATABASE_POOL_SIZE,
         "timeout": DATABASE_TIMEOUT_MS / 1000,
         # Caps the pool's exponential backoff, so that it reconnects soon after a long outage.
         "reconnect_timeout": 10,
