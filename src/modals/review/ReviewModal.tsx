@@ -66,7 +66,6 @@ function Review({ review }: { review: DnsReview }): ReactNode {
   const unchecked = useToggleSet<DnsChange>();
   const { submittedChanges, outcomes, isApplying, applyChanges, closeReview } =
     useReviewWrite(review);
-  const isOffline = useIsOffline();
   const changes = submittedChanges ?? review.changes;
 
   function renderButtons(): ReactNode {
