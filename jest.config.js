@@ -42,6 +42,8 @@ function createPlatformProject(platform, testMatch) {
 /** `.test.ts` files run under plain Node. `.test.tsx` files render the app. */
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

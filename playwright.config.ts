@@ -8,6 +8,7 @@ const previewUrl = process.env.PREVIEW_URL;
 
 export default defineConfig({
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
