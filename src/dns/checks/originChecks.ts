@@ -17,9 +17,10 @@ export function findExposedOrigins(zone: ZoneIndex): DnsFinding[] {
 
   // The proxy carries only web traffic, and `www` is the one name that is known to serve nothing else.
   const webName = `www.${zone.name}`;
-  const isWebNameReferenced = zone.records.some(record =>
-    getRequiredNames(record).includes(webName),
-  );
+  const canProxyWebName =
+    zone.hasRecord(webName, ['A', 'AAAA']) &&
+    !proxiedNames.has(webName) &&
+    !zone.records.some(record => getRequiredNames(record).includes(webName));
 
   return addressRecords.flatMap((record): DnsFinding | [] => {
     const proxiedRecord = proxiedNames.has(record.name)
@@ -39,8 +40,7 @@ export function findExposedOrigins(zone: ZoneIndex): DnsFinding[] {
       summary: `“${name}” reveals ${record.content}`,
       explanation: `The proxy hides the address of “${formatRecordName(proxiedRecord.name, zone.name)}”, but “${name}” publishes it, so attackers can bypass Cloudflare. Proxy this record if it serves only web traffic. Otherwise move its service to another address.`,
       records: [record, proxiedRecord],
-      fix:
-        record.name === webName && !isWebNameReferenced ? proxyFix : undefined,
+      fix: record.name === webName && canProxyWebName ? proxyFix : undefined,
     };
   });
 }

@@ -13,7 +13,7 @@ import type { ZoneIndex } from './zoneIndex';
 
 export function findMultipleSpf(zone: ZoneIndex): DnsFinding[] {
   const spfRecordsByName = groupBy(
-    zone.records.filter(isSpfRecord),
+    zone.getRecordsOfType('TXT').filter(isSpfRecord),
     record => record.name,
   );
   return Array.from(spfRecordsByName).flatMap(
@@ -35,7 +35,8 @@ export function findMultipleSpf(zone: ZoneIndex): DnsFinding[] {
 }
 
 export function findPermissiveSpf(zone: ZoneIndex): DnsFinding[] {
-  return zone.records
+  return zone
+    .getRecordsOfType('TXT')
     .filter(
       record =>
         isSpfRecord(record) && splitSpfPolicy(record).finalQualifier === '+',
@@ -70,7 +71,10 @@ function buildInitialSpf(name: string, mxRecords: DnsRecord[]): DnsFix {
 
 export function findMissingSpf(zone: ZoneIndex): DnsFinding[] {
   const spfNames = new Set(
-    zone.records.filter(isSpfRecord).map(record => record.name),
+    zone
+      .getRecordsOfType('TXT')
+      .filter(isSpfRecord)
+      .map(record => record.name),
   );
   const mxRecordsByName = groupBy(
     zone.getRecordsOfType('MX'),

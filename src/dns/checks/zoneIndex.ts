@@ -22,10 +22,13 @@ export type ZoneIndex = ZoneRecords & {
 
 /** Returns `name` and all its ancestors, longest first. */
 function getNameChain(name: string): string[] {
-  const dotIndex = name.indexOf('.');
-  return dotIndex === -1
-    ? [name]
-    : [name, ...getNameChain(name.slice(dotIndex + 1))];
+  const chain = [name];
+  let dotIndex = name.indexOf('.');
+  while (dotIndex !== -1) {
+    chain.push(name.slice(dotIndex + 1));
+    dotIndex = name.indexOf('.', dotIndex + 1);
+  }
+  return chain;
 }
 
 /** Returns the most specific zone that contains `name`. */
