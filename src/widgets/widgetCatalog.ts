@@ -52,7 +52,7 @@ export function listZoneOptions(
   return zones.map(({ id: zoneId, displayName, accountName }) => {
     const zone = { credentialId: credential.id, zoneId };
     const key = getZoneKey(zone);
-    const content = getZoneContent(inputs, zone, lockedZoneIds);
+    const content = getZoneContent(inputs, zone, lockedZoneIds, displayName);
     return {
       key,
       zoneId,

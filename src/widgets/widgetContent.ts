@@ -26,7 +26,7 @@ export function getUnconfiguredNotice(inputs: WidgetInputs): WidgetNotice {
     : NOTICES.signedOut;
 }
 
-/** Applies every rule but the widget limit. A caller that loops over a credential's zones passes `lockedZoneIds`. */
+/** Applies every rule but the widget limit. A caller that loops over a credential's zones passes `lockedZoneIds` and `zoneName`. */
 export function getZoneContent(
   inputs: WidgetInputs,
   zone: TrackedZone,
@@ -34,11 +34,13 @@ export function getZoneContent(
     inputs.zoneLists[zone.credentialId] ?? [],
     inputs.isPro,
   ),
+  zoneName = inputs.zoneLists[zone.credentialId]?.find(
+    ({ id }) => id === zone.zoneId,
+  )?.displayName,
 ): WidgetContent {
   const { credentials, activeCredentialId, isPro, zoneLists } = inputs;
   const credential = credentials.find(({ id }) => id === zone.credentialId);
   const zoneList = zoneLists[zone.credentialId];
-  const zoneName = zoneList?.find(({ id }) => id === zone.zoneId)?.displayName;
   // Only a zone list that lacks the zone proves its deletion. A missing list or a failed request does not.
   const isDeleted = zoneList !== undefined && !zoneName;
   if (!credential || isDeleted) return NOTICES.reconfigure;
