@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -58,7 +59,12 @@ export function ToastHost({ isInSheet }: Props): ReactNode {
         entering={FadeInDown.duration(TRANSITION.duration)}
         pointerEvents={action ? 'auto' : 'none'}
       >
-        <View className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-border bg-surface-elevated px-3.5 py-2.5">
+        <View
+          className={clsx(
+            'flex-row items-center gap-3 rounded-button border border-border bg-surface-elevated px-3.5 py-2.5',
+            isInSheet ? 'min-h-[68px]' : 'min-h-[52px]',
+          )}
+        >
           <Icon {...TOAST_ICONS[toast.kind]} />
           <Text role="status" weight="semibold" className="min-w-0 flex-1">
             {toast.message}

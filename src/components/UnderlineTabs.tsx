@@ -1,7 +1,9 @@
+import clsx from 'clsx';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Pressable,
   ScrollView,
+  useWindowDimensions,
   View,
   type LayoutRectangle,
 } from 'react-native';
@@ -17,6 +19,8 @@ import { Text } from './Text';
 const INDICATOR_INSET = 6;
 // When the tabs overflow, this much of the previous tabs stays in view.
 const SCROLL_MARGIN = 120;
+// Below this window width, five tabs fit only in smaller type.
+const COMPACT_MAX_WIDTH = 375;
 
 type Props<Value> = {
   options: readonly Option<Value>[];
@@ -47,6 +51,7 @@ export function UnderlineTabs<Value extends string>({
 }: Props<Value>): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const isCompact = useWindowDimensions().width < COMPACT_MAX_WIDTH;
   const selectedLayout = layouts[value];
 
   useEffect(() => {
@@ -77,9 +82,13 @@ export function UnderlineTabs<Value extends string>({
                   [option.value]: layout,
                 }))
               }
-              className="min-h-11 justify-center px-[9px] active:opacity-60"
+              className={clsx(
+                'min-h-11 min-w-11 items-center justify-center active:opacity-60',
+                isCompact ? 'px-[5px]' : 'px-[9px]',
+              )}
             >
               <Text
+                variant={isCompact ? 'caption' : 'body'}
                 weight="semibold"
                 color={option.value === value ? 'foreground' : 'muted'}
               >

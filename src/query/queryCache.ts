@@ -21,7 +21,7 @@ export type QueryCache = {
   queryClient: QueryClient;
   /** Stores freshly fetched `data` in memory and in storage. */
   replaceData: (queryKey: QueryKey, data: unknown) => Promise<void>;
-  /** Edits a query's cached data, if it has any, in memory and in storage. The data keeps its age. */
+  /** Edits a query's data, if it is cached, in memory and in storage. The data keeps its age. */
   updateData: <Data>(
     queryKey: QueryKey,
     update: (data: Data) => Data,
