@@ -42,7 +42,7 @@ function prepareServerCommands(): ConcurrentlyCommandInput[] {
     {
       name: 'server',
       // It listens on every interface, so that a phone on the same network can reach it.
-      command: `poetry run gunicorn --bind 0.0.0.0:${DEV_PORTS.server} --workers 1 --reload`,
+      command: `poetry run gunicorn --bind 0.0.0.0:${DEV_PORTS.server} --workers 1 --reload --graceful-timeout 1`,
       cwd: SERVER_DIRECTORY,
       env: environment,
     },
