@@ -18,10 +18,20 @@ describe('health', () => {
     expect(await screen.findByText('2 to review')).toBeOnTheScreen();
   });
 
-  it('counts a DNS finding for review', async () => {
+  it('counts a DNS finding and a security risk for review', async () => {
     await renderZone('northwind.example', 'overview');
 
-    expect(await screen.findByText('1 to review')).toBeOnTheScreen();
+    expect(await screen.findByText('2 to review')).toBeOnTheScreen();
+  });
+
+  it('leads from a security risk to the issues', async () => {
+    await renderZone('northwind.example', 'overview');
+
+    await pressButton(/Critical security risk/);
+
+    expect(
+      await screen.findByText('Record points to a dead host'),
+    ).toBeOnTheScreen();
   });
 
   it('shows the record count while the certificate is still loading', async () => {

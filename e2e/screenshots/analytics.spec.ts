@@ -100,7 +100,7 @@ for (const deviceName of ['small', 'tablet', 'desktop'] as const) {
       await capture('analytics-scrubbing');
       await page.mouse.up();
 
-      await page.getByText('Status codes').scrollIntoViewIfNeeded();
+      await page.getByText('Time to first byte').scrollIntoViewIfNeeded();
       await capture('analytics-breakdowns');
     });
   });

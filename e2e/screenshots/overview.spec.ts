@@ -18,6 +18,7 @@ test('overview and its modes', async ({ app, page, capture }) => {
   await expect(page.getByText('Under Attack mode is on')).toBeVisible();
   await capture('overview-modes-on');
 
+  await expect(page.getByText('Under Attack mode turned on')).toBeHidden();
   await app.setConnected(false);
   await capture('overview-offline');
 });

@@ -15,6 +15,8 @@ export const CHANGE_KIND_LABELS = {
   delete: 'Deleted',
 };
 
+const PLANNED_KIND_LABELS = { create: 'Add', delete: 'Delete' };
+
 const SEGMENT_STYLES = {
   unchanged: { color: 'muted', className: 'no-underline' },
   removed: { color: 'danger', className: 'line-through' },
@@ -58,12 +60,15 @@ type Props = Omit<ComponentProps<typeof Row>, 'title'> & {
   zoneName: string;
   /** A caption below the diff. */
   note?: string;
+  /** Set for a change that has not been applied yet. */
+  isPlanned?: boolean;
 };
 
 export function ChangeRow({
   change,
   zoneName,
   note,
+  isPlanned,
   ...rowProps
 }: Props): ReactNode {
   const record = getSubjectRecord(change);
@@ -84,7 +89,7 @@ export function ChangeRow({
           </Text>
           {change.kind !== 'update' && (
             <Badge
-              label={kindLabel}
+              label={isPlanned ? PLANNED_KIND_LABELS[change.kind] : kindLabel}
               color={change.kind === 'create' ? 'success' : 'danger'}
             />
           )}

@@ -5,7 +5,7 @@ import { getTint, useColors } from '@/theme/colors';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
-const PLACEHOLDER_OPACITY = 0.75;
+const PLACEHOLDER_OPACITY = 0.9;
 
 /** Turning off spell checking also turns off smart punctuation on iOS. */
 export const TECHNICAL_INPUT_PROPS = {

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -59,12 +58,7 @@ export function ToastHost({ isInSheet }: Props): ReactNode {
         entering={FadeInDown.duration(TRANSITION.duration)}
         pointerEvents={action ? 'auto' : 'none'}
       >
-        <View
-          className={clsx(
-            'flex-row items-center gap-3 rounded-button border border-border bg-surface-elevated px-3.5 py-2.5',
-            isInSheet ? 'min-h-[68px]' : 'min-h-[52px]',
-          )}
-        >
+        <View className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-border bg-surface-elevated px-3.5 py-2.5">
           <Icon {...TOAST_ICONS[toast.kind]} />
           <Text role="status" weight="semibold" className="min-w-0 flex-1">
             {toast.message}

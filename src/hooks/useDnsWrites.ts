@@ -33,7 +33,7 @@ function describeFailure(
   if (outcomes.length > 1)
     return `${subject} stopped in ${formatInteger(failures.length)} of ${formatCount(outcomes.length, 'domain')}.`;
   return failure.status === 'conflict'
-    ? `${subject} stopped: a record has been changed since.`
+    ? `${subject} stopped: a record was changed in the meantime.`
     : getErrorMessage(failure.error);
 }
 

@@ -55,12 +55,12 @@ export function ConfirmSheet(): ReactNode {
 
   return (
     <Sheet footer={footer}>
-      <View className="items-center gap-2 px-2 pb-2 pt-1">
+      <View className="items-center gap-2 px-2 pb-2">
         {!(isShortWindow && details) && (
           <IconTile
             icon={icon}
             color={isDestructive ? 'danger' : 'primary'}
-            size={56}
+            size={46}
           />
         )}
         <Text

@@ -51,7 +51,10 @@ export function ImportSummary({
 }: Props): ReactNode {
   const countChanges = (kind: string): number =>
     plan.changes.filter(change => change.kind === kind).length;
-  const recordCount = formatCount(file.records.length, 'record');
+  const recordCount = formatCount(
+    file.records.length + file.skipped.length,
+    'record',
+  );
   const hasErrors = file.errors.length > 0;
 
   return (

@@ -53,7 +53,7 @@ function describeOutcome(
     case 'applied':
       return `${formatCount(changeCount, 'change')} saved`;
     case 'conflict':
-      return `Stopped: ${formatCount(outcome.conflicts.length, 'record has', 'records have')} been changed since`;
+      return `Stopped: ${formatCount(outcome.conflicts.length, 'record was', 'records were')} changed elsewhere`;
     default:
       return outcome.appliedCount > 0
         ? `${formatInteger(outcome.appliedCount)} of ${formatInteger(changeCount)} saved. ${getErrorMessage(outcome.error)}`

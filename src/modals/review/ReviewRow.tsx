@@ -45,6 +45,7 @@ export const ReviewRow = memo(function ReviewRow({
   return (
     <>
       <ChangeRow
+        isPlanned
         role="checkbox"
         aria-checked={isChecked}
         leading={<Checkbox isChecked={isChecked} />}

@@ -76,23 +76,8 @@ function IssueDetails({
     if (await dismissal.run(insight)) close();
   }
 
-  return (
-    <Sheet title={title} subtitle={toDisplayName(insight.subject || zone.name)}>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <SeverityBadge severity={insight.severity} />
-        {insight.detectedAt !== '' && (
-          <Text variant="caption" color="muted">
-            First seen {formatDate(insight.detectedAt)}
-          </Text>
-        )}
-      </View>
-      <Card>
-        {risk !== undefined && <Paragraph title="Why it matters" text={risk} />}
-        <Paragraph title="What to do" text={advice} />
-      </Card>
-      <Text variant="caption" color="muted" className="px-0.5">
-        A fixed issue stays listed until Cloudflare’s next scan.
-      </Text>
+  const footer = (
+    <>
       {DNS_CATEGORIES.includes(category) ? (
         <Button label="Open DNS records" onPress={openDnsTab} />
       ) : (
@@ -112,6 +97,30 @@ function IssueDetails({
           onPress={dismissIssue}
         />
       )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={title}
+      footer={footer}
+      subtitle={toDisplayName(insight.subject || zone.name)}
+    >
+      <View className="flex-row flex-wrap items-center gap-2">
+        <SeverityBadge severity={insight.severity} />
+        {insight.detectedAt !== '' && (
+          <Text variant="caption" color="muted">
+            First seen {formatDate(insight.detectedAt)}
+          </Text>
+        )}
+      </View>
+      <Card>
+        {risk !== undefined && <Paragraph title="Why it matters" text={risk} />}
+        <Paragraph title="What to do" text={advice} />
+      </Card>
+      <Text variant="caption" color="muted" className="px-0.5">
+        A fixed issue stays listed until Cloudflare’s next scan.
+      </Text>
     </Sheet>
   );
 }

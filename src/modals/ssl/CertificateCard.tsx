@@ -9,7 +9,7 @@ import { Row } from '@/components/Row';
 import { Text, type TextColor } from '@/components/Text';
 import { toDisplayName } from '@/lib/domainNames';
 import { formatDate } from '@/lib/formatTime';
-import { describeExpiry } from './sslLabels';
+import { describeExpiry, isExpiringSoon } from './sslLabels';
 
 const STATE_STYLES: Record<
   CertificateState,
@@ -38,10 +38,17 @@ export function CertificateCard({ certificate }: Props): ReactNode {
   const { type, state, hosts, issuer, expiresOn, validationErrors } =
     certificate;
   const stateStyle = STATE_STYLES[state];
+  const needsRenewal =
+    state === 'active' && expiresOn && isExpiringSoon(expiresOn);
   return (
     <Card>
       <Row
-        leading={<IconTile icon={FileBadge} color={stateStyle.color} />}
+        leading={
+          <IconTile
+            icon={FileBadge}
+            color={needsRenewal ? 'warning' : stateStyle.color}
+          />
+        }
         title={TYPE_LABELS[type] ?? 'Other'}
         subtitle={
           expiresOn ? `Certificate ${describeExpiry(expiresOn)}` : undefined

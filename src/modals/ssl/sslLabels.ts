@@ -20,3 +20,10 @@ export function describeExpiry(expiresOn: string): string {
     ? 'expires within a day'
     : `expires in ${formatCount(dayCount, 'day')}`;
 }
+
+// Cloudflare starts renewing a 90-day certificate 30 days before its expiry.
+const EXPIRY_WARNING_DAYS = 14;
+
+export function isExpiringSoon(expiresOn: string): boolean {
+  return dayjs(expiresOn).diff(dayjs(), 'day', true) < EXPIRY_WARNING_DAYS;
+}

@@ -21,7 +21,7 @@ export function CacheRatioCard({ totals }: Props): ReactNode {
             remainderColor="pro"
           />
         }
-        title={`${formatPercent(hitRatio)} served from cache`}
+        title={`${formatPercent(hitRatio)} of requests cached`}
         subtitle={
           totals.cachedBytes > 0
             ? `${formatBytes(totals.cachedBytes)} never reached your server`

@@ -2,21 +2,17 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Zone } from '@/cloudflare/zones';
-import { Button } from '@/components/Button';
 import { Card, CardBlock } from '@/components/Card';
 import { DiffLines } from '@/components/DiffLines';
 import { RecordTypeBadge } from '@/components/RecordTypeBadge';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { DnsFinding, DnsFix } from '@/dns/checks/types';
+import type { DnsFinding } from '@/dns/checks/types';
 import { getDiffLines } from '@/dns/describeChange';
 import { formatRecordName } from '@/dns/names';
 import { formatRecordValue } from '@/dns/recordValues';
 import type { DnsRecord } from '@/dns/types';
-import { useZoneReference } from '@/hooks/useDnsRecords';
-import { useDnsReview } from '@/hooks/useDnsReview';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatInteger } from '@/lib/formatNumber';
 import { FindingTile } from './FindingTile';
 
@@ -25,9 +21,6 @@ const MAX_RECORD_ROWS = 10;
 type Props = { zone: Zone; finding: DnsFinding };
 
 export function FindingDetail({ zone, finding }: Props): ReactNode {
-  const zoneReference = useZoneReference(zone);
-  const openReview = useDnsReview();
-  const isOffline = useIsOffline();
   const { records, fix } = finding;
 
   function openRecord(record: DnsRecord): void {
@@ -35,17 +28,6 @@ export function FindingDetail({ zone, finding }: Props): ReactNode {
       pathname: '/modals/record',
       params: { zoneId: zone.id, recordId: record.id },
     });
-  }
-
-  function reviewFix({ changes, description }: DnsFix): void {
-    openReview(
-      {
-        changes: changes.map(change => ({ ...change, zone: zoneReference })),
-        getTitle: () => `Fixed “${finding.title}”`,
-        summary: description,
-      },
-      { replacesScreen: true },
-    );
   }
 
   return (
@@ -97,11 +79,6 @@ export function FindingDetail({ zone, finding }: Props): ReactNode {
               </Text>
             </CardBlock>
           </Card>
-          <Button
-            label="Review fix"
-            isDisabled={isOffline}
-            onPress={() => reviewFix(fix)}
-          />
         </Section>
       )}
     </>

@@ -3,18 +3,24 @@ import Globe from 'lucide-react-native/icons/globe';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { hasErrorKind } from '@/cloudflare/errors';
+import { isMediumOrHigher } from '@/cloudflare/severity';
 import type { Zone } from '@/cloudflare/zones';
 import { SSL_MODE_SETTING } from '@/cloudflare/zoneSettings';
 import { Card } from '@/components/Card';
 import { CopyRow } from '@/components/DetailRow';
+import { IconTile } from '@/components/IconTile';
 import { RetryBanner } from '@/components/RetryBanner';
+import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { SEVERITY_STYLES } from '@/components/SeverityBadge';
 import { useCertificates } from '@/hooks/useCertificates';
 import { useDnsFindings } from '@/hooks/useDnsFindings';
 import { useDnsRecords } from '@/hooks/useDnsRecords';
 import { useDnssec } from '@/hooks/useDnssec';
+import { useZoneSeverity } from '@/hooks/useInsights';
 import { useZoneSetting } from '@/hooks/useZoneSettings';
 import { formatCount } from '@/lib/formatNumber';
 import { SSL_MODE_LABELS } from '@/modals/ssl/sslLabels';
@@ -54,6 +60,8 @@ export function HealthSection({ zone, onOpenDns }: Props): ReactNode {
   const recordsQuery = useDnsRecords(zone.id);
   const dnssecQuery = useDnssec(zone.id);
   const findings = useDnsFindings(zone);
+  const severity = useZoneSeverity(zone);
+  const hasSecurityRisk = isMediumOrHigher(severity);
   const sslMode = getAccessibleData(sslModeQuery);
   const records = getAccessibleData(recordsQuery);
   const dnssec = getAccessibleData(dnssecQuery);
@@ -90,7 +98,7 @@ export function HealthSection({ zone, onOpenDns }: Props): ReactNode {
       title="Health"
       trailing={summarizeHealth(
         [statusCheck, ...sslChecks, ...dnsChecks],
-        findings.length,
+        findings.length + Number(hasSecurityRisk),
       )}
     >
       {failedQueries.length > 0 && (
@@ -102,6 +110,24 @@ export function HealthSection({ zone, onOpenDns }: Props): ReactNode {
         />
       )}
       <Card>
+        {severity && hasSecurityRisk && (
+          <Row
+            leading={
+              <IconTile
+                icon={ShieldAlert}
+                color={SEVERITY_STYLES[severity].color}
+              />
+            }
+            title={`${SEVERITY_STYLES[severity].label} security risk`}
+            subtitle="Found by Cloudflare’s scan"
+            onPress={() =>
+              router.navigate({
+                pathname: '/zones/[zoneId]/security-issues',
+                params: { zoneId: zone.id },
+              })
+            }
+          />
+        )}
         <DnsFindingRows zone={zone} findings={findings} />
         {zone.status !== 'active' && (
           <HealthRow

@@ -4,10 +4,7 @@ import type { Dnssec } from '@/cloudflare/dnssec';
 import type { ZoneStatus } from '@/cloudflare/zones';
 import type { SslMode } from '@/cloudflare/zoneSettings';
 import { toDisplayName } from '@/lib/domainNames';
-import { describeExpiry } from '@/modals/ssl/sslLabels';
-
-// Cloudflare starts renewing a 90-day certificate 30 days before its expiry.
-const EXPIRY_WARNING_DAYS = 14;
+import { describeExpiry, isExpiringSoon } from '@/modals/ssl/sslLabels';
 
 /** From worst to best. `unknown` is a check whose data is unavailable. */
 const HEALTH_LEVELS = ['danger', 'warning', 'unknown', 'ok'] as const;
@@ -101,10 +98,9 @@ export function checkCertificates(certificates: Certificate[]): HealthCheck {
 
   const expiresOn = findFirstHostExpiry(certificates);
   if (expiresOn === undefined) return CERTIFICATE_CHECKS.active;
-  const remainingDays = dayjs(expiresOn).diff(dayjs(), 'day', true);
-  if (remainingDays < 0) return CERTIFICATE_CHECKS.expired;
+  if (dayjs().isAfter(expiresOn)) return CERTIFICATE_CHECKS.expired;
   const expiryText = describeExpiry(expiresOn);
-  return remainingDays < EXPIRY_WARNING_DAYS
+  return isExpiringSoon(expiresOn)
     ? { level: 'warning', text: `Certificate ${expiryText}` }
     : { level: 'ok', text: `Certificate active · ${expiryText}` };
 }
