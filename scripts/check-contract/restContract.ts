@@ -12,7 +12,8 @@ import {
 } from './openApiDocument';
 import type { Exchange } from './recorder';
 
-const CONTENT_HEADERS = ['accept', 'content-type'];
+// HTTP itself defines these, so an OpenAPI operation does not declare them.
+const STANDARD_HEADERS = ['accept', 'cache-control', 'content-type'];
 
 /** Replaces the security requirements of one operation. */
 export type SecurityException = {
@@ -76,7 +77,7 @@ function checkParameters(
     }));
   const declaredNames = parameters.map(({ name }) => name);
   if (kind === 'header')
-    declaredNames.push(...CONTENT_HEADERS, ...operation.authHeaderSets.flat());
+    declaredNames.push(...STANDARD_HEADERS, ...operation.authHeaderSets.flat());
 
   const mismatches = Object.keys(values)
     .filter(name => !declaredNames.includes(name))
