@@ -3,7 +3,7 @@ import { getChangedProperties, type RecordProperty } from '@/dns/diff';
 import { isProxiableType } from '@/dns/recordTypes';
 import { encodeTxt } from '@/dns/txt';
 import type { DnsRecord, DnsRecordInput, RecordChange } from '@/dns/types';
-import { pick } from '@/lib/collections';
+import { pickProperties } from '@/lib/collections';
 import type { CloudflareClient } from './client';
 import { createRecordSchema } from './dnsRecords';
 import { encodePath } from './encodePath';
@@ -55,7 +55,7 @@ function toWirePatch(before: DnsRecord, after: DnsRecordInput): WireRecord {
     id: before.id,
     // The type selects the schema of the other properties, so it is sent although it is unchanged.
     type: before.type,
-    ...pick(record, getChangedProperties(before, after)),
+    ...pickProperties(record, getChangedProperties(before, after)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { groupBy, pick } from '@/lib/collections';
+import { groupBy, pickProperties } from '@/lib/collections';
 import { getChangedProperties, getRecordIdentity } from './diff';
 import {
   AUTO_TTL,
@@ -108,7 +108,7 @@ function rebaseChange(
   if (localProperties.some(property => remoteProperties.includes(property)))
     return undefined;
 
-  const merged = { ...current, ...pick(after, localProperties) };
+  const merged = { ...current, ...pickProperties(after, localProperties) };
   // A proxied record always has the automatic TTL, so the two properties conflict with each other.
   if (merged.proxied && merged.ttl !== AUTO_TTL) return undefined;
   return { kind: 'update', before: current, after: merged };

@@ -14,7 +14,7 @@ export function groupBy<Item, Key>(
 }
 
 /** Copies `keys` from `source`. A key that `source` lacks is set to undefined, so spreading the result clears it. */
-export function pick<Source, Key extends keyof Source>(
+export function pickProperties<Source, Key extends keyof Source>(
   source: Source,
   keys: readonly Key[],
 ): Partial<Source> {

@@ -23,7 +23,7 @@ import type {
 } from '@/dns/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { RecordConflictError, useRecordWrite } from '@/hooks/useDnsWrites';
-import { pick } from '@/lib/collections';
+import { pickProperties } from '@/lib/collections';
 import { getErrorMessage } from '@/lib/errors';
 import { getErrorPath } from './getErrorPath';
 
@@ -116,7 +116,7 @@ export function useRecordEditor(
     if (current) {
       const edits =
         keepsEdits && change?.kind === 'update'
-          ? pick(
+          ? pickProperties(
               change.after,
               getChangedProperties(change.before, change.after),
             )
